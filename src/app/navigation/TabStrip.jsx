@@ -1,0 +1,53 @@
+import FlaskRound from 'lucide-static/icons/flask-round.svg';
+import LayoutGrid from 'lucide-static/icons/layout-grid.svg';
+import Settings from 'lucide-static/icons/settings.svg';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import Icon from '../../shared/components/Icon';
+import Typography from '../../shared/components/Typography';
+
+const TABS = {
+  Today: { icon: FlaskRound, labelKey: 'tabs.today' },
+  Collection: { icon: LayoutGrid, labelKey: 'tabs.collection' },
+  Settings: { icon: Settings, labelKey: 'tabs.settings' },
+};
+
+export default function TabStrip({ state, navigation, insets }) {
+  const { t } = useTranslation();
+
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-border bg-background"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {state.routes.map(({ name }, index) => {
+        const { icon, labelKey } = TABS[name];
+        const isSelected = index === state.index;
+        const tone = isSelected ? 'foreground' : 'muted';
+        return (
+          <Pressable
+            key={name}
+            role="tab"
+            aria-label={t(labelKey)}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            testID={`tab-${name}`}
+            className="flex-1 items-center gap-0.5 px-1 pb-1 pt-2 active:opacity-60"
+          >
+            <Icon source={icon} size={24} tone={tone} />
+            <Typography
+              variant="caption"
+              weight={isSelected ? 'bold' : 'medium'}
+              tone={tone}
+              isCentered
+              hasFixedSpace
+            >
+              {t(labelKey)}
+            </Typography>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text } from 'react-native';
+import { usePalette } from '../../../shared/styles/usePalette';
+import { describeCell } from '../lib/describeCell';
+
+const SYMBOL_SIZE_RATIO = 0.54;
+
+const styles = StyleSheet.create({
+  cell: {
+    position: 'absolute',
+    textAlign: 'center',
+    fontFamily: 'PretendardStd-SemiBold',
+  },
+  twoLineCell: { paddingTop: 4, fontSize: 16, lineHeight: 17 },
+  atomicNumber: { fontSize: 10, fontFamily: 'PretendardStd-Medium' },
+});
+
+/** Each cell is one plain Text, which is the cheapest view that is pressable and accessible. */
+export default function TableCellLabels({
+  layout,
+  collectedNumbers,
+  todayAtomicNumber,
+  showsAtomicNumbers,
+  onOpenElement,
+}) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { cells, cellWidth: width, cellHeight: height } = layout;
+  const fontStyle = showsAtomicNumbers
+    ? styles.twoLineCell
+    : { fontSize: width * SYMBOL_SIZE_RATIO, lineHeight: height };
+
+  return cells.map(({ element, x, y }) => {
+    const { atomicNumber, symbol } = element;
+    const isCollected = collectedNumbers.has(atomicNumber);
+    const color = isCollected ? palette['on-category'] : palette.muted;
+    return (
+      <Text
+        key={symbol}
+        role="button"
+        aria-label={describeCell(t, element, isCollected)}
+        accessibilityHint={
+          atomicNumber === todayAtomicNumber ? t('collection.todaysElement') : undefined
+        }
+        onPress={() => onOpenElement(atomicNumber)}
+        allowFontScaling={false}
+        testID={`table-cell-${symbol}`}
+        style={[styles.cell, fontStyle, { left: x, top: y, width, height, color }]}
+      >
+        {showsAtomicNumbers && <Text style={styles.atomicNumber}>{`${atomicNumber}\n`}</Text>}
+        {symbol}
+      </Text>
+    );
+  });
+}

@@ -1,0 +1,15 @@
+/**
+ * Returns 'completed', 'revived', 'started', 'missed', 'today' (not started yet) or 'blank' (in the
+ * future or before the first record).
+ */
+export function getDayStatus({ record, dayKey, firstDayKey, todayKey }) {
+  if (dayKey > todayKey) return 'blank';
+  if (record?.completed) return 'completed';
+  if (record?.revived) return 'revived';
+  if (record?.cardOpened) return 'started';
+  if (dayKey === todayKey) return 'today';
+  return firstDayKey && dayKey > firstDayKey ? 'missed' : 'blank';
+}
+
+/** The statuses that have a name in the legend and for screen readers. */
+export const NAMED_STATUSES = ['completed', 'started', 'revived', 'missed'];

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import ActionButton from '../../../shared/components/ActionButton';
+import MascotMessage from '../../../shared/components/MascotMessage';
+import StackLayout from '../../../shared/components/StackLayout';
+import StepIndicator from '../../../shared/components/StepIndicator';
+import AtomCountTable from '../../reaction/components/AtomCountTable';
+import EquationText from '../../reaction/components/EquationText';
+import { EXAMPLE_EQUATION, EXAMPLE_STEPS } from '../lib/workedExample';
+
+export default function GuideScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [stepIndex, setStepIndex] = useState(0);
+  const { name, coefficients } = EXAMPLE_STEPS[stepIndex];
+  const isLastStep = stepIndex === EXAMPLE_STEPS.length - 1;
+
+  function showStep(nextStepIndex) {
+    setStepIndex(nextStepIndex);
+    AccessibilityInfo.announceForAccessibility(
+      t(`guide.${EXAMPLE_STEPS[nextStepIndex].name}.text`),
+    );
+  }
+
+  return (
+    <StackLayout
+      title={t('guide.title')}
+      headerAccessory={<StepIndicator stepIndex={stepIndex} stepCount={EXAMPLE_STEPS.length} />}
+      footer={
+        <View className="flex-row flex-wrap gap-2">
+          {stepIndex > 0 && (
+            <ActionButton
+              variant="secondary"
+              label={t('guide.previous')}
+              onPress={() => showStep(stepIndex - 1)}
+              className="shrink grow"
+            />
+          )}
+          {isLastStep && (
+            <ActionButton
+              variant="secondary"
+              label={t('practice.title')}
+              onPress={() => navigation.popTo('PracticeLevels')}
+              className="shrink grow"
+            />
+          )}
+          <ActionButton
+            label={t(isLastStep ? 'common.done' : 'guide.next')}
+            onPress={() => (isLastStep ? navigation.goBack() : showStep(stepIndex + 1))}
+            className="shrink grow"
+            testID="guide-next"
+          />
+        </View>
+      }
+    >
+      <View className="rounded-card bg-accent-subtle p-4">
+        <EquationText equation={EXAMPLE_EQUATION} coefficients={coefficients} />
+      </View>
+      <AtomCountTable
+        title={t('practice.atomCounts')}
+        equation={EXAMPLE_EQUATION}
+        coefficients={coefficients}
+      />
+      <MascotMessage
+        title={t(`guide.${name}.title`)}
+        text={t(`guide.${name}.text`)}
+        fillLevel={stepIndex}
+        mood={isLastStep ? 'celebrating' : 'content'}
+        isAnimated
+      />
+    </StackLayout>
+  );
+}

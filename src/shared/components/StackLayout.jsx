@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-static/icons/chevron-left.svg';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import IconButton from './IconButton';
+import { ScrollViewRefContext } from './ScrollTarget';
+import Typography from './Typography';
+
+const BOTTOM_PADDING = 12;
+
+/** The frame of a pushed screen: a header with a back button, scrolling content, a fixed footer. */
+export default function StackLayout({ title, headerAccessory, footer, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef(null);
+  const safeBottomPadding = insets.bottom + BOTTOM_PADDING;
+
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+      <View className="min-h-[52px] flex-row items-center pe-margin ps-2">
+        <IconButton
+          source={ChevronLeft}
+          isDirectional
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+        <Typography role="heading" weight="semibold" className="me-3 flex-1">
+          {title}
+        </Typography>
+        {headerAccessory}
+      </View>
+      <ScrollView ref={scrollViewRef} contentContainerClassName="grow">
+        <View
+          className="grow gap-3 px-margin"
+          style={{ paddingBottom: footer ? BOTTOM_PADDING : safeBottomPadding }}
+        >
+          <ScrollViewRefContext value={scrollViewRef}>{children}</ScrollViewRefContext>
+        </View>
+      </ScrollView>
+      {footer && (
+        <View className="gap-2 px-margin pt-2" style={{ paddingBottom: safeBottomPadding }}>
+          {footer}
+        </View>
+      )}
+    </View>
+  );
+}

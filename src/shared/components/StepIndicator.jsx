@@ -1,0 +1,26 @@
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+export default function StepIndicator({ stepIndex, stepCount }) {
+  const { t } = useTranslation();
+
+  return (
+    <View
+      accessible
+      aria-label={t('steps.progress', { step: stepIndex + 1, total: stepCount })}
+      className="flex-row gap-1"
+    >
+      {Array.from({ length: stepCount }, (_, index) => (
+        <View
+          key={index}
+          className={clsx(
+            'h-1.5 rounded-full',
+            index === stepIndex ? 'w-6' : 'w-1.5',
+            index <= stepIndex ? 'bg-accent' : 'bg-border-strong',
+          )}
+        />
+      ))}
+    </View>
+  );
+}

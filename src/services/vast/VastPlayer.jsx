@@ -53,7 +53,7 @@ export default function VastPlayer({ ad: { videoUrl, reportEvent }, onFinish }) 
           </Typography>
           <IconButton source={X} label={t('ad.close')} onPress={skipAd} />
         </View>
-        <View className="bg-letterbox pointer-events-none flex-1 justify-center">
+        <View className="pointer-events-none flex-1 justify-center bg-letterbox">
           <VideoView
             player={player}
             nativeControls={false}

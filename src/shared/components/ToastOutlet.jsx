@@ -6,7 +6,8 @@ import { hideToast, useToastStore } from '../stores/toastStore';
 import Typography from './Typography';
 
 const TOAST_DURATION_MS = 3500;
-const TAB_BAR_CLEARANCE = 72;
+// Keeps the toast above the tab bar and above a screen's footer.
+const BOTTOM_OFFSET = 108;
 
 export default function ToastOutlet() {
   const toast = useToastStore((state) => state.toast);
@@ -20,12 +21,12 @@ export default function ToastOutlet() {
 
   return (
     <View
-      className="pointer-events-none absolute inset-x-0 items-center px-margin"
-      style={{ bottom: insets.bottom + TAB_BAR_CLEARANCE }}
+      className="pointer-events-none absolute inset-x-0 items-center px-8"
+      style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
     >
       {toast && (
         <Animated.View entering={FadeInDown.duration(200)} exiting={FadeOut.duration(150)}>
-          <View accessible role="alert" className="rounded-button bg-foreground px-5 py-3">
+          <View accessible role="alert" className="rounded-chip bg-foreground px-5 py-2.5">
             <Typography variant="detail" weight="semibold" tone="background" isCentered>
               {toast.title}
             </Typography>

@@ -24,6 +24,11 @@ export function createDateFormats(formatTag) {
       month: 'long',
       day: 'numeric',
     }),
+    formatShortDate: createKeyFormatter(formatTag, {
+      weekday: 'short',
+      month: 'short',
+      day: 'numeric',
+    }),
     formatFullDate: createKeyFormatter(formatTag, {
       year: 'numeric',
       month: 'long',

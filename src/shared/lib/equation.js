@@ -1,6 +1,10 @@
 export const MIN_COEFFICIENT = 1;
 export const MAX_COEFFICIENT = 20;
 
+// The no-break space keeps a sign on the line of the term that follows it.
+export const PLUS_SEPARATOR = ' +\u00A0';
+export const ARROW_PREFIX = '→\u00A0';
+
 export function listSpecies(equation) {
   return [...equation.reactants, ...equation.products];
 }
@@ -19,16 +23,12 @@ export function addToCoefficient(coefficients, speciesIndex, delta) {
   );
 }
 
-/** Returns the text before a term. Its no-break space keeps the sign on the term's line. */
-export function getTermSeparator(equation, speciesIndex) {
-  if (speciesIndex === 0) return '';
-  return speciesIndex === equation.reactants.length ? ' →\u00A0' : ' +\u00A0';
+function formatSide(speciesList) {
+  return speciesList.map(({ formula }) => formula).join(PLUS_SEPARATOR);
 }
 
-export function formatUnbalancedEquation(equation) {
-  return listSpecies(equation)
-    .map(({ formula }, index) => getTermSeparator(equation, index) + formula)
-    .join('');
+export function formatUnbalancedEquation({ reactants, products }) {
+  return `${formatSide(reactants)} ${ARROW_PREFIX}${formatSide(products)}`;
 }
 
 /** Returns each side's terms: a species with its `index` and `coefficient`. */

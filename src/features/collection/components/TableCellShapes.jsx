@@ -16,6 +16,8 @@ export default function TableCellShapes({ layout, collectedNumbers, todayAtomicN
     return collectedNumbers.has(element.atomicNumber);
   }
 
+  const todayPath = createPath((element) => element.atomicNumber === todayAtomicNumber);
+
   return (
     <Svg width={layout.width} height={layout.height}>
       <Path
@@ -33,8 +35,10 @@ export default function TableCellShapes({ layout, collectedNumbers, todayAtomicN
           stroke={color}
         />
       ))}
+      <Path d={todayPath} fill="none" stroke={palette.background} strokeWidth={4} />
       <Path
-        d={createPath((element) => element.atomicNumber === todayAtomicNumber)}
+        testID="today-cell"
+        d={todayPath}
         fill="none"
         stroke={palette.foreground}
         strokeWidth={2}

@@ -3,6 +3,8 @@ export const SHELL_VIEW_BOX = '-80 -80 160 160';
 const NUCLEUS_RADIUS = 10;
 const MAX_SHELL_RADIUS = 75;
 const MAX_SHELL_SPACING = 44;
+// Rotates each shell differently, so that the electrons do not line up.
+const ROTATION_PER_RADIUS = 0.03;
 
 function createCirclePath(x, y, radius) {
   const arc = `a${radius} ${radius} 0 1 0`;
@@ -11,7 +13,7 @@ function createCirclePath(x, y, radius) {
 
 function createElectronsPath(electronCount, shellRadius, electronRadius) {
   return Array.from({ length: electronCount }, (_, index) => {
-    const angle = (2 * Math.PI * index) / electronCount;
+    const angle = (2 * Math.PI * index) / electronCount + shellRadius * ROTATION_PER_RADIUS;
     const x = shellRadius * Math.sin(angle);
     const y = -shellRadius * Math.cos(angle);
     return createCirclePath(x, y, electronRadius);

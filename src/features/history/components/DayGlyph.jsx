@@ -13,7 +13,7 @@ const SURFACES = {
   today: 'border-2 border-accent',
   revived: 'bg-accent-subtle',
   missed: 'border border-dashed border-border-strong',
-  blank: '',
+  blank: 'bg-surface-muted opacity-60',
 };
 
 function DayGlyph({ status, element, size }) {

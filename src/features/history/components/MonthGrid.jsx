@@ -60,7 +60,7 @@ export default function MonthGrid({ monthKey, recordIndex, firstDayKey, todayKey
   }
 
   return (
-    <View className="-mx-3.5 gap-1">
+    <View className="-mx-3.5 gap-2">
       <View aria-hidden className="flex-row">
         {weeks[0].map((dayKey, columnIndex) => (
           <Typography

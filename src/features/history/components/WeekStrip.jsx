@@ -11,7 +11,7 @@ import Icon from '../../../shared/components/Icon';
 import Typography from '../../../shared/components/Typography';
 import { useLocale } from '../../../shared/i18n/localeContext';
 import { addDaysToKey, listDayKeys } from '../../../shared/lib/dayKey';
-import { createTileStyle, useContentWidth } from '../../../shared/styles/layout';
+import { useContentWidth } from '../../../shared/styles/layout';
 import { getDayStatus } from '../lib/dayStatus';
 import { DAYS_PER_WEEK } from '../lib/monthGrid';
 import DayGlyph from './DayGlyph';
@@ -55,11 +55,8 @@ function WeekStrip({ todayKey }) {
           >
             {dateFormats.formatWeekdayInitial(dayKey)}
           </Typography>
-          {statuses[index] === 'blank' ? (
-            <View className="bg-surface-muted" style={createTileStyle(glyphSize)} />
-          ) : (
-            <DayGlyph status={statuses[index]} element={getDailyElement(dayKey)} size={glyphSize} />
-          )}
+
+          <DayGlyph status={statuses[index]} element={getDailyElement(dayKey)} size={glyphSize} />
         </View>
       ))}
       <View className="justify-center" style={{ height: glyphSize }}>

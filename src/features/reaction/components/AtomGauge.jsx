@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useContentWidth } from '../../../shared/styles/layout';
 import { usePalette } from '../../../shared/styles/usePalette';
 
-const DOT_SIZE = 10;
+const DOT_SIZE = 9;
 const DOT_GAP = 2;
 // The panel's padding and the row's text cells.
 const RESERVED_WIDTH = 148;

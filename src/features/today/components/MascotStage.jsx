@@ -59,7 +59,7 @@ export default function MascotStage({ dayKey, category, finishedStepCount, strea
     );
   }
   return (
-    <View className="grow items-center justify-center">
+    <View className="grow items-center justify-center pt-1">
       {message}
       {message && (
         <View className="-mt-[7px] mb-1 h-3 w-3 rotate-45 border-b border-r border-border bg-surface" />

@@ -12,6 +12,11 @@ import Icon from '../../../shared/components/Icon';
 import Typography from '../../../shared/components/Typography';
 import { useLocale } from '../../../shared/i18n/localeContext';
 import { getDayNumber } from '../../../shared/lib/dayKey';
+import { useContentWidth } from '../../../shared/styles/layout';
+
+// Estimates that choose between the long and the short date; a date that still overflows wraps.
+const MEAN_CHARACTER_WIDTH = 10.5;
+const CHIPS_WIDTH = 150;
 
 function CounterChip({ label, text, icon, isWarning = false, onPress }) {
   return (
@@ -41,6 +46,8 @@ function TodayHeader({ todayKey, streak, isAtRisk }) {
   const { dateFormats } = useLocale();
   const navigation = useNavigation();
   const collectedCount = useProgress((state) => state.collection.length);
+  const longDate = dateFormats.formatHeadingDate(todayKey);
+  const fitsLongDate = longDate.length * MEAN_CHARACTER_WIDTH <= useContentWidth() - CHIPS_WIDTH;
   const streakDayCount = getDisplayedStreak(streak, todayKey);
   const streakLabel = t('today.streak', { count: streakDayCount });
 
@@ -51,7 +58,7 @@ function TodayHeader({ todayKey, streak, isAtRisk }) {
           {t('common.day', { dayNumber: getDayNumber(todayKey) })}
         </Typography>
         <Typography role="heading" variant="heading" weight="bold">
-          {dateFormats.formatHeadingDate(todayKey)}
+          {fitsLongDate ? longDate : dateFormats.formatShortDate(todayKey)}
         </Typography>
       </View>
       <View className="flex-row gap-1.5">

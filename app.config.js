@@ -1,15 +1,12 @@
-const fs = require('node:fs');
 const path = require('node:path');
 const blockedPermissions = require('./config/blockedAndroidPermissions');
+const languages = require('./config/languages');
 const { version } = require('./package.json');
+const withAndroidAccentColor = require('./plugins/withAndroidAccentColor');
 const withoutPushEntitlement = require('./plugins/withoutPushEntitlement');
 const { light, dark } = require('./src/shared/styles/palettes.json');
 
 const APPLICATION_ID = 'com.atomanac.app';
-const languages = fs
-  .readdirSync(path.join(__dirname, 'src/content/locales'), { withFileTypes: true })
-  .filter((entry) => entry.isDirectory())
-  .map((entry) => entry.name);
 
 function getAssetPath(fileName) {
   return path.join(__dirname, 'assets', fileName);
@@ -48,6 +45,7 @@ module.exports = {
     // Mods run in reverse order, so this one runs after expo-notifications adds the entitlement.
     withoutPushEntitlement,
     ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: light.accent }],
+    [withAndroidAccentColor, getThemedColor('accent')],
     ['expo-localization', { supportedLocales: languages }],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
@@ -65,8 +63,7 @@ module.exports = {
         android: {
           timePicker: {
             background: getThemedColor('surface'),
-            // The header's text is white in both themes.
-            headerBackground: { light: light.accent, dark: light.accent },
+            headerBackground: getThemedColor('accent'),
             numbersBackgroundColor: getThemedColor('surface-muted'),
             numbersSelectorColor: getThemedColor('accent'),
             numbersTextColor: getThemedColor('foreground'),

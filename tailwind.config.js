@@ -1,22 +1,11 @@
 const path = require('node:path');
 const palettes = require('./src/shared/styles/palettes.json');
-
-// [font size, line height] in points.
-const TYPE_SCALE = {
-  symbol: [72, 80],
-  figure: [32, 40],
-  title: [24, 32],
-  heading: [20, 28],
-  body: [16, 24],
-  detail: [14, 20],
-  caption: [12, 18],
-};
-const TALL_LINE_HEIGHT_RATIO = 1.8;
+const typeScale = require('./src/shared/styles/typeScale.json');
 
 const fontSize = {};
-for (const [name, [size, lineHeight]] of Object.entries(TYPE_SCALE)) {
-  fontSize[name] = [`${size}px`, `${lineHeight}px`];
-  fontSize[`${name}-tall`] = [`${size}px`, `${Math.round(size * TALL_LINE_HEIGHT_RATIO)}px`];
+for (const [name, metrics] of Object.entries(typeScale)) {
+  fontSize[name] = [`${metrics.fontSize}px`, `${metrics.lineHeight}px`];
+  fontSize[`${name}-tall`] = [`${metrics.fontSize}px`, `${metrics.tallLineHeight}px`];
 }
 
 const colors = Object.fromEntries(

@@ -40,10 +40,12 @@ export function createDevServices(options) {
 
   if (language) services.useLocales = createFakeLocales([language]).useLocales;
   if (scenario) {
-    services.storage = createMemoryStorage(
-      createScenarioEntries(scenario, getDayKey(clock.getNow())),
-    );
+    const entries = createScenarioEntries(scenario, getDayKey(clock.getNow()));
+    // AsyncStorage runs calls in order, so the app's first read follows this write.
+    if ('persist' in options)
+      entries.forEach(([key, value]) => services.storage.setItem(key, value));
+    else services.storage = createMemoryStorage(entries);
   }
-  if (scenario === 'render-error') services.useCalendars = throwRenderError;
+  if (scenario === 'render-error') services.getCalendars = throwRenderError;
   return services;
 }

@@ -49,6 +49,7 @@ const SCENARIOS = {
   'reaction-failed': withMixedHistory(createCompletedRecord, { missCount: 3 }),
   'both-wrong': withMixedHistory(createCompletedRecord, { isQuizCorrect: false, missCount: 3 }),
   'new-best-streak': (todayKey) => createRun(todayKey, 7, 0),
+  'five-day-streak': (todayKey) => createRun(todayKey, 5),
   revivable: (todayKey) => createRun(todayKey, 5, -2),
   'vast-ad': (todayKey) => createRun(todayKey, 5, -2),
   'streak-lost': (todayKey) => createRun(todayKey, 5, -3),

@@ -6,7 +6,9 @@ function enlargeText(page) {
   return page.evaluate(() => {
     const MAX_SCALE = 2;
     const FIXED_SPACE_SCALE = 1.2;
-    const elements = document.querySelectorAll('[dir="auto"]:not([data-testid^="table-cell"])');
+    const elements = document.querySelectorAll(
+      '[dir="auto"]:not([data-testid^="table-cell"], [data-testid="unscaled-symbol"])',
+    );
     const measurements = [...elements].map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };

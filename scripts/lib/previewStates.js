@@ -67,9 +67,13 @@ const PREVIEW_STATES = {
   'reaction-six-species': createState('reaction-ready', ['step-reaction'], {
     date: LONGEST_EQUATION_DATE,
   }),
-  'reaction-six-species-hint': createState('reaction-hint', ['step-reaction'], {
-    date: LONGEST_EQUATION_DATE,
-  }),
+  'reaction-six-species-hint': createState(
+    'reaction-hint',
+    ['step-reaction', 'coefficient-increment-0', 'check-reaction'],
+    {
+      date: LONGEST_EQUATION_DATE,
+    },
+  ),
   'reaction-solved': createState('completed', ['step-reaction']),
   'reaction-multiple': createState('reaction-ready', [
     'step-reaction',

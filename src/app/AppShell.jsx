@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReminderSync } from '../features/reminder/hooks/useReminderSync';
 import { useProgress } from '../progress/stores/progressContext';
 import DialogOutlet from '../shared/components/DialogOutlet';
+import SheetProvider from '../shared/components/SheetProvider';
 import ToastOutlet from '../shared/components/ToastOutlet';
 import { useAppStateChange } from '../shared/hooks/useAppStateChange';
 import { useMinuteTick } from '../shared/hooks/useMinuteTick';
@@ -21,12 +21,12 @@ export default function AppShell() {
   useReminderSync();
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, direction }}>
+    <GestureHandlerRootView dir={direction} style={{ flex: 1, direction }}>
       <StatusBar style="auto" />
       <ErrorBoundary FallbackComponent={ErrorScreen}>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <ScreenStack />
-        </BottomSheetModalProvider>
+        </SheetProvider>
         <ToastOutlet />
         <DialogOutlet />
         <AdPlayer />

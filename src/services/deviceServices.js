@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openSettings } from 'expo-linking';
-import { useCalendars, useLocales } from 'expo-localization';
+import { getCalendars, useLocales } from 'expo-localization';
 import { Platform, Share } from 'react-native';
 import { version } from '../../package.json';
 import AndroidTimePicker from './timePicker/AndroidTimePicker';
@@ -12,7 +12,7 @@ export const deviceServices = {
   storage: AsyncStorage,
   clock: { getNow: () => new Date() },
   useLocales,
-  useCalendars,
+  getCalendars,
   shareText: (message) => Share.share({ message }),
   openSystemSettings: () => openSettings(),
   TimePicker: Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker,

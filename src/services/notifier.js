@@ -6,6 +6,12 @@ import { parseTime } from '../shared/lib/timeOfDay';
 const REMINDER_ID = 'daily-reminder';
 const CHANNEL_ID = 'daily-reminder';
 const PERMISSION_REQUESTED_KEY = 'atomanac:notificationPermissionRequested';
+const FOREGROUND_BEHAVIOR = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+};
 
 // Android shows the permission prompt only after a channel exists.
 async function createChannel(name) {
@@ -16,7 +22,16 @@ async function createChannel(name) {
   });
 }
 
+async function isChannelBlocked() {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 export function createNotifier(storage) {
+  // Without a handler, a reminder that fires while the app is open is dropped.
+  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+
   /** Resolves to 'granted', 'denied' or 'undetermined'. */
   async function getStatus() {
     const { status, canAskAgain, ios } = await Notifications.getPermissionsAsync();
@@ -25,7 +40,7 @@ export function createNotifier(storage) {
     if (status === 'denied' && canAskAgain) {
       return (await storage.getItem(PERMISSION_REQUESTED_KEY)) ? 'denied' : 'undetermined';
     }
-    return status;
+    return (await isChannelBlocked()) ? 'denied' : status;
   }
 
   async function requestPermission({ channelName }) {

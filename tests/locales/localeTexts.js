@@ -6,11 +6,6 @@ const LOCALES_DIRECTORY = path.resolve(__dirname, '../../src/content/locales');
 const NAMESPACES = ['ui', 'elements', 'quizzes', 'equations'];
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
-export const LANGUAGES = fs
-  .readdirSync(LOCALES_DIRECTORY, { withFileTypes: true })
-  .filter((entry) => entry.isDirectory())
-  .map((entry) => entry.name);
-
 function flattenEntries(value, key) {
   if (typeof value === 'string') return [[key, value]];
   return Object.entries(value).flatMap(([name, child]) => flattenEntries(child, `${key}.${name}`));

@@ -1,4 +1,5 @@
-import { isSingleNumberForm, LANGUAGES, listExpectedKeys, readEntries } from './localeTexts';
+import LANGUAGES from '../../config/languages';
+import { isSingleNumberForm, listExpectedKeys, readEntries } from './localeTexts';
 
 const PLACEHOLDER = /{{\w+}}/g;
 const FORMULA = /(?:[A-Z][a-z]?[₀-₉]*)*[A-Z][a-z]?[₀-₉]+(?:[A-Z][a-z]?[₀-₉]*)*/g;

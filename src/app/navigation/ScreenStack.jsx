@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -19,12 +20,13 @@ import ResultScreen from '../../features/result/screens/ResultScreen';
 import SourcesScreen from '../../features/settings/screens/SourcesScreen';
 import { useLocale } from '../../shared/i18n/localeContext';
 import { useServices } from '../../shared/lib/servicesContext';
+import { hideDialog } from '../../shared/stores/dialogStore';
 import { usePalette } from '../../shared/styles/usePalette';
 import ScreenTabs from './ScreenTabs';
 
 const Stack = createNativeStackNavigator();
 
-// The iOS back gesture would capture a swipe on a stepper.
+// The iOS back gesture would capture a swipe on a stepper. ReactionOutcome enables it again.
 const STEPPER_SCREEN_OPTIONS = { gestureEnabled: false };
 // A swipe on the calendar changes the month, so going back starts at the screen edge only.
 const CALENDAR_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
@@ -35,6 +37,7 @@ export default function ScreenStack() {
   const palette = usePalette();
   const isMotionReduced = useReducedMotion();
   const navigationRef = useNavigationContainerRef();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
   const theme = {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background: palette.background },
@@ -42,10 +45,12 @@ export default function ScreenStack() {
 
   useEffect(
     () =>
-      subscribeToReminderTaps(() =>
-        navigationRef.navigate('Tabs', { screen: 'Today' }, { pop: true }),
-      ),
-    [subscribeToReminderTaps, navigationRef],
+      subscribeToReminderTaps(() => {
+        hideDialog();
+        dismissSheets();
+        navigationRef.navigate('Tabs', { screen: 'Today' }, { pop: true });
+      }),
+    [subscribeToReminderTaps, dismissSheets, navigationRef],
   );
 
   return (

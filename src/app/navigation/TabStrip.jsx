@@ -2,7 +2,7 @@ import FlaskRound from 'lucide-static/icons/flask-round.svg';
 import LayoutGrid from 'lucide-static/icons/layout-grid.svg';
 import Settings from 'lucide-static/icons/settings.svg';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import Icon from '../../shared/components/Icon';
 import Typography from '../../shared/components/Typography';
 
@@ -11,6 +11,9 @@ const TABS = {
   Collection: { icon: LayoutGrid, labelKey: 'tabs.collection' },
   Settings: { icon: Settings, labelKey: 'tabs.settings' },
 };
+
+// iOS has no accessibility trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export default function TabStrip({ state, navigation, insets }) {
   const { t } = useTranslation();
@@ -28,7 +31,7 @@ export default function TabStrip({ state, navigation, insets }) {
         return (
           <Pressable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(labelKey)}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

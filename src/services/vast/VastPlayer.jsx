@@ -1,9 +1,11 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
+import Play from 'lucide-static/icons/play.svg';
 import X from 'lucide-static/icons/x.svg';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ActionButton from '../../shared/components/ActionButton';
 import IconButton from '../../shared/components/IconButton';
 import ProgressBar from '../../shared/components/ProgressBar';
 import Typography from '../../shared/components/Typography';
@@ -19,9 +21,17 @@ export default function VastPlayer({ ad: { videoUrl, reportEvent }, onFinish }) 
   const insets = useSafeAreaInsets();
   const player = useVideoPlayer(videoUrl);
   const [progress, setProgress] = useState(null);
+  const [isPaused, setIsPaused] = useState(false);
 
   useEffect(
-    () => monitorPlayback({ player, reportEvent, onProgress: setProgress, onFinish }),
+    () =>
+      monitorPlayback({
+        player,
+        reportEvent,
+        onProgress: setProgress,
+        onPauseChange: setIsPaused,
+        onFinish,
+      }),
     [player, reportEvent, onFinish],
   );
 
@@ -64,6 +74,9 @@ export default function VastPlayer({ ad: { videoUrl, reportEvent }, onFinish }) 
           {!progress && <ActivityIndicator size="large" color={palettes.dark.foreground} />}
         </View>
         <View className="gap-3 px-margin py-4">
+          {isPaused && (
+            <ActionButton icon={Play} label={t('ad.resume')} onPress={() => player.play()} />
+          )}
           <ProgressBar ratio={progress ? progress.currentTime / progress.duration : 0} />
           <Typography variant="detail" tone="muted" isCentered>
             {t('ad.instruction')}

@@ -12,9 +12,9 @@ export function createVastAdServices(tagUrl) {
 
   const rewardedAd = {
     async isOnline() {
-      const { isConnected } = await NetInfo.fetch();
-      // Null means unknown; the load then decides.
-      return isConnected !== false;
+      const { type } = await NetInfo.refresh();
+      // `isConnected` is also false for the type 'unknown', where a load may well succeed.
+      return type !== 'none';
     },
 
     async load(signal) {

@@ -20,7 +20,7 @@ const PROGRESS_EVENTS = {
  * Plays expo-video's `player` while the app is in the foreground, reports the VAST events, and
  * calls `onFinish` with 'completed' or 'failed'. Returns a function that stops monitoring.
  */
-export function monitorPlayback({ player, reportEvent, onProgress, onFinish }) {
+export function monitorPlayback({ player, reportEvent, onProgress, onPauseChange, onFinish }) {
   let lastTime = 0;
   let watchedSeconds = 0;
   let stallTimeoutId;
@@ -70,7 +70,16 @@ export function monitorPlayback({ player, reportEvent, onProgress, onFinish }) {
     if (status === 'readyToPlay') followAppState();
   }
 
+  // The system also pauses playback, for a call or an alarm, and does not resume it.
+  function handlePlayingChange({ isPlaying }) {
+    const isPaused = !isPlaying && player.status === 'readyToPlay';
+    onPauseChange(isPaused);
+    if (isPaused) clearTimeout(stallTimeoutId);
+    else restartStallTimeout();
+  }
+
   const subscriptions = [
+    player.addListener('playingChange', handlePlayingChange),
     player.addListener('timeUpdate', handleTimeUpdate),
     player.addListener('playToEnd', handlePlayToEnd),
     player.addListener('statusChange', handleStatusChange),

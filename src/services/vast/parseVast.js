@@ -10,6 +10,8 @@ const parser = new XMLParser({
   textNodeName: 'text',
   alwaysCreateTextNode: true,
   parseTagValue: false,
+  // Also decodes numeric character references such as &#38;.
+  htmlEntities: true,
   isArray: (name) => LIST_ELEMENTS.includes(name),
 });
 
@@ -30,10 +32,12 @@ function getWidthDistance(mediaFile) {
 }
 
 function selectVideoUrl(mediaFiles = []) {
-  const [mediaFile] = mediaFiles
+  const urls = mediaFiles
     .filter((file) => file.delivery === 'progressive' && file.type === 'video/mp4' && readUrl(file))
-    .sort((first, second) => getWidthDistance(first) - getWidthDistance(second));
-  return readUrl(mediaFile);
+    .sort((first, second) => getWidthDistance(first) - getWidthDistance(second))
+    .map(readUrl);
+  // Release builds block plain HTTP.
+  return urls.find((url) => url.startsWith('https:')) ?? urls[0] ?? null;
 }
 
 function parseRoot(xml) {
@@ -50,7 +54,8 @@ function parseRoot(xml) {
  * `tagUrl`) or 'noAd'. A URL is null if the document has no usable one.
  */
 export function parseVast(xml) {
-  const root = parseRoot(xml);
+  // An empty response means that the server has no ad.
+  const root = xml.trim() === '' ? null : parseRoot(xml.trim());
   const ad = root?.Ad?.find(({ InLine, Wrapper }) => InLine ?? Wrapper);
   if (!ad) return { type: 'noAd', trackers: readTrackers(root?.Error, 'error') };
 

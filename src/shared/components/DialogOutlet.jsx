@@ -19,23 +19,22 @@ export default function DialogOutlet() {
 
   return (
     <Modal transparent animationType="fade" onRequestClose={hideDialog}>
-      <View className="flex-1 bg-scrim" style={{ direction }}>
-        <ScrollView contentContainerClassName="grow items-center justify-center px-margin py-16">
-          <Panel className="w-full max-w-[340px] gap-2 p-5" onAccessibilityEscape={hideDialog}>
+      <View
+        className="flex-1 items-center justify-center bg-scrim px-margin py-14"
+        style={{ direction }}
+      >
+        <Panel className="w-full max-w-[340px] shrink gap-2 p-5" onAccessibilityEscape={hideDialog}>
+          <ScrollView className="grow-0" contentContainerClassName="gap-2 pb-3">
             <Typography role="heading" variant="heading" isCentered>
               {dialog.title}
             </Typography>
-            <Typography tone="muted" isCentered className="mb-3">
+            <Typography tone="muted" isCentered>
               {dialog.message}
             </Typography>
-            <ActionButton
-              variant="destructive"
-              label={dialog.confirmLabel}
-              onPress={confirmAction}
-            />
-            <ActionButton variant="secondary" label={t('common.cancel')} onPress={hideDialog} />
-          </Panel>
-        </ScrollView>
+          </ScrollView>
+          <ActionButton variant="destructive" label={dialog.confirmLabel} onPress={confirmAction} />
+          <ActionButton variant="secondary" label={t('common.cancel')} onPress={hideDialog} />
+        </Panel>
       </View>
     </Modal>
   );

@@ -6,19 +6,18 @@ const TOP_MARGIN = 8;
 
 export const ScrollViewRefContext = createContext(null);
 
-/** Scrolls into view once, when it mounts. It must be a direct child of StackLayout. */
-export default function ScrollTarget({ children }) {
+/** If `isNew`, scrolls into view when it mounts. It must be a direct child of StackLayout. */
+export default function ScrollTarget({ isNew, children }) {
   const scrollViewRef = useContext(ScrollViewRefContext);
   const isMotionReduced = useReducedMotion();
-  const hasScrolledRef = useRef(false);
+  const isScrollPendingRef = useRef(isNew);
 
   function scrollIntoView({ nativeEvent }) {
-    if (hasScrolledRef.current) return;
-    hasScrolledRef.current = true;
-    scrollViewRef.current?.scrollTo({
-      y: nativeEvent.layout.y - TOP_MARGIN,
-      animated: !isMotionReduced,
-    });
+    if (!isScrollPendingRef.current) return;
+    isScrollPendingRef.current = false;
+    const y = nativeEvent.layout.y - TOP_MARGIN;
+    // Android runs a scroll command before it mounts the content that the command needs.
+    requestAnimationFrame(() => scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced }));
   }
 
   return <View onLayout={scrollIntoView}>{children}</View>;

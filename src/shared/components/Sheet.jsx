@@ -2,24 +2,23 @@ import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@g
 import X from 'lucide-static/icons/x.svg';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
+import { useSheetStore } from '../stores/sheetStore';
 import IconButton from './IconButton';
 import Typography from './Typography';
 
 const ANIMATION_CONFIG = { duration: 220 };
 
-// The library's own backdrop, background and handle have English accessibility labels.
+// The library's parts default to English accessibility labels; null removes a default.
+const UNLABELED_PROPS = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+
 function SheetBackdrop(props) {
-  const { t } = useTranslation();
   return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint=""
-    />
+    <View aria-hidden className="absolute inset-0">
+      <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+    </View>
   );
 }
 
@@ -40,23 +39,21 @@ export default function Sheet({ title, onDismiss, isContentDraggable = true, chi
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
 
+  function dismissSheet() {
+    sheetRef.current.dismiss();
+  }
+
+  useAndroidBackButton(dismissSheet);
   useEffect(() => {
     sheetRef.current.present();
-  }, []);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheetRef.current.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
+    useSheetStore.setState({ isSheetOpen: true });
+    return () => useSheetStore.setState({ isSheetOpen: false });
   }, []);
 
   return (
     <BottomSheetModal
+      {...UNLABELED_PROPS}
       ref={sheetRef}
-      accessible={false}
       topInset={insets.top}
       animationConfigs={ANIMATION_CONFIG}
       enableContentPanningGesture={isContentDraggable}
@@ -66,7 +63,11 @@ export default function Sheet({ title, onDismiss, isContentDraggable = true, chi
       onDismiss={onDismiss}
     >
       <BottomSheetScrollView>
-        <View className="gap-2 px-margin" style={{ paddingBottom: insets.bottom + 16 }}>
+        <View
+          onAccessibilityEscape={dismissSheet}
+          className="gap-2 px-margin"
+          style={{ paddingBottom: insets.bottom + 16 }}
+        >
           <View className="flex-row items-center">
             <Typography role="heading" weight="semibold" className="flex-1">
               {title}
@@ -75,7 +76,7 @@ export default function Sheet({ title, onDismiss, isContentDraggable = true, chi
               source={X}
               tone="muted"
               label={t('common.close')}
-              onPress={() => sheetRef.current.dismiss()}
+              onPress={dismissSheet}
               className="-me-2.5"
             />
           </View>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from './IconButton';
+import ScreenFooter from './ScreenFooter';
 import { ScrollViewRefContext } from './ScrollTarget';
 import Typography from './Typography';
 
@@ -26,6 +27,7 @@ export default function StackLayout({ title, headerAccessory, footer, children }
           isDirectional
           label={t('common.back')}
           onPress={() => navigation.goBack()}
+          testID="go-back"
         />
         <Typography role="heading" weight="semibold" className="me-3 flex-1">
           {title}
@@ -40,11 +42,7 @@ export default function StackLayout({ title, headerAccessory, footer, children }
           <ScrollViewRefContext value={scrollViewRef}>{children}</ScrollViewRefContext>
         </View>
       </ScrollView>
-      {footer && (
-        <View className="gap-2 px-margin pt-2" style={{ paddingBottom: safeBottomPadding }}>
-          {footer}
-        </View>
-      )}
+      {footer && <ScreenFooter bottomPadding={safeBottomPadding}>{footer}</ScreenFooter>}
     </View>
   );
 }

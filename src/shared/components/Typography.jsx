@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
-import { Text } from 'react-native';
+import { PixelRatio, Text } from 'react-native';
 import { markRightToLeftText } from '../i18n/bidi';
 import { useLocale } from '../i18n/localeContext';
 import { getScriptTraits } from '../i18n/scriptTraits';
+import TYPE_SCALE from '../styles/typeScale.json';
 
 const VARIANTS = {
   symbol: { size: 'text-symbol', tallSize: 'text-symbol-tall', weight: 'bold' },
@@ -36,6 +37,16 @@ const NOTATION_TRAITS = getScriptTraits('en');
 const MAX_FONT_SCALE = 2;
 const FIXED_SPACE_MAX_FONT_SCALE = 1.2;
 
+// Android applies maxFontSizeMultiplier to the font size but not to the line height.
+function createCappedStyle(variant, hasTallGlyphs) {
+  const scale = Math.min(PixelRatio.getFontScale(), FIXED_SPACE_MAX_FONT_SCALE);
+  const { fontSize, lineHeight, tallLineHeight } = TYPE_SCALE[variant];
+  return {
+    fontSize: fontSize * scale,
+    lineHeight: (hasTallGlyphs ? tallLineHeight : lineHeight) * scale,
+  };
+}
+
 /**
  * `isNotation` marks symbols, formulas and figures, which look the same in every language.
  * `hasFixedSpace` limits font scaling for text whose container cannot grow, such as a tile.
@@ -48,7 +59,6 @@ export default function Typography({
   isNotation = false,
   hasFixedSpace = false,
   className,
-  style,
   children,
   ...textProps
 }) {
@@ -66,8 +76,12 @@ export default function Typography({
         isCentered ? 'text-center' : 'native:text-left',
         className,
       )}
-      style={{ writingDirection: direction, ...style }}
-      maxFontSizeMultiplier={hasFixedSpace ? FIXED_SPACE_MAX_FONT_SCALE : MAX_FONT_SCALE}
+      style={{
+        writingDirection: direction,
+        ...(hasFixedSpace && createCappedStyle(variant, hasTallGlyphs)),
+      }}
+      allowFontScaling={!hasFixedSpace}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       testID={hasFixedSpace ? 'fixed-space-text' : undefined}
       {...textProps}
     >

@@ -4,16 +4,17 @@ const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 const ELECTRON_CONFIG = /(?:\[[A-Z][a-z]\] )?\d[spdf][⁰¹²³⁴-⁹]+(?: \d[spdf][⁰¹²³⁴-⁹]+)*/g;
 const SPACED_FRACTION = /\d+ \/ \d+/g;
-const FORMULA_CANDIDATE = /(?:[A-Z][a-z]?[₀-₉]*|\((?:[A-Z][a-z]?[₀-₉]*)+\)[₀-₉]+)+/g;
-const SUBSCRIPT = /[₀-₉]/;
+const TEMPERATURE = /\d[\d,.]*\s?°C/g;
+const FORMULA_CANDIDATE = /(?:[A-Z][a-z]?[₀-₉]*|\((?:[A-Z][a-z]?[₀-₉]*)+\)[₀-₉]+)+(?:[²³⁴]?[⁺⁻])?/g;
+const SUBSCRIPT_OR_CHARGE = /[₀-₉⁺⁻]/;
 
 export function isolateLeftToRight(text) {
   return `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
 }
 
-// A candidate without a subscript is plain Latin text, which needs no isolation.
+// A candidate without a subscript or a charge is plain Latin text, which needs no isolation.
 function isolateFormula(candidate) {
-  return SUBSCRIPT.test(candidate) ? isolateLeftToRight(candidate) : candidate;
+  return SUBSCRIPT_OR_CHARGE.test(candidate) ? isolateLeftToRight(candidate) : candidate;
 }
 
 /**
@@ -24,6 +25,7 @@ export function markRightToLeftText(text) {
   const isolatedText = text
     .replace(ELECTRON_CONFIG, isolateLeftToRight)
     .replace(SPACED_FRACTION, isolateLeftToRight)
+    .replace(TEMPERATURE, isolateLeftToRight)
     .replace(FORMULA_CANDIDATE, isolateFormula);
   return RIGHT_TO_LEFT_MARK + isolatedText;
 }

@@ -1,47 +1,43 @@
-import { convertTimeToDate } from '../lib/timeOfDay';
+import { convertDigitsToAscii } from '../lib/convertDigitsToAscii';
 
-// Some locales default to another calendar or other digits than the rest of the app uses.
-const BASE_OPTIONS = { calendar: 'gregory', numberingSystem: 'latn' };
+const CLOCK_OPTIONS = { hour: 'numeric', minute: '2-digit' };
 
-/** Returns a function that formats a day key or a month key. */
-function createKeyFormatter(formatTag, options) {
+/** Returns a function that formats an ISO date string, such as a day key or a month key, in UTC. */
+function createFormatter(formatTag, options) {
   // Constructing an Intl formatter is slow, so it happens once, on first use.
   let formatter;
-  return (key) => {
-    formatter ??= new Intl.DateTimeFormat(formatTag, {
-      ...BASE_OPTIONS,
+  return (isoDate) => {
+    // Hermes on iOS takes the calendar from the tag only, and ignores `numberingSystem`.
+    formatter ??= new Intl.DateTimeFormat(`${formatTag}-u-ca-gregory`, {
       ...options,
+      calendar: 'gregory',
       timeZone: 'UTC',
     });
-    return formatter.format(new Date(key));
+    return convertDigitsToAscii(formatter.format(new Date(isoDate)));
   };
 }
 
 export function createDateFormats(formatTag) {
   return {
-    formatHeadingDate: createKeyFormatter(formatTag, {
+    formatHeadingDate: createFormatter(formatTag, {
       weekday: 'long',
       month: 'long',
       day: 'numeric',
     }),
-    formatShortDate: createKeyFormatter(formatTag, {
+    formatShortDate: createFormatter(formatTag, {
       weekday: 'short',
       month: 'short',
       day: 'numeric',
     }),
-    formatFullDate: createKeyFormatter(formatTag, {
-      year: 'numeric',
-      month: 'long',
-      day: 'numeric',
-    }),
-    formatWeekdayInitial: createKeyFormatter(formatTag, { weekday: 'narrow' }),
-    formatMonth: createKeyFormatter(formatTag, { month: 'long' }),
+    formatFullDate: createFormatter(formatTag, { year: 'numeric', month: 'long', day: 'numeric' }),
+    formatWeekdayInitial: createFormatter(formatTag, { weekday: 'narrow' }),
+    formatMonth: createFormatter(formatTag, { month: 'long' }),
 
-    /** `uses24HourClock` is the device's setting; null selects the locale's default. */
+    /** Formats "HH:mm". `uses24HourClock` is the device's setting, or null if it is unknown. */
     formatTime(time, uses24HourClock) {
-      const options = { ...BASE_OPTIONS, hour: 'numeric', minute: '2-digit' };
+      const options = { ...CLOCK_OPTIONS };
       if (uses24HourClock !== null) options.hourCycle = uses24HourClock ? 'h23' : 'h12';
-      return new Intl.DateTimeFormat(formatTag, options).format(convertTimeToDate(time));
+      return createFormatter(formatTag, options)(`2025-01-01T${time}:00Z`);
     },
   };
 }

@@ -30,18 +30,16 @@ export default function SearchResults({ query, collectedNumbers, onOpenElement }
   }, [t, collectedNumbers]);
   const matches = searchElements(searchIndex, query);
 
-  if (matches.length === 0) {
-    return (
-      <MascotMessage
-        title={t('collection.noMatches')}
-        text={t('collection.noMatchesDetail')}
-        mood="worried"
-        fillLevel={0}
-      />
-    );
-  }
   return (
-    <View className="gap-2.5">
+    <View testID="search-results" className="gap-2.5">
+      {matches.length === 0 && (
+        <MascotMessage
+          title={t('collection.noMatches')}
+          text={t('collection.noMatchesDetail')}
+          mood="worried"
+          fillLevel={0}
+        />
+      )}
       {matches.map((element) => (
         <ResultRow key={element.symbol} element={element} onOpenElement={onOpenElement} />
       ))}

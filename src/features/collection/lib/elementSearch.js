@@ -15,10 +15,12 @@ export function createSearchIndex(t, elements) {
 /** Ranks an exact symbol or number first, then names that start with or contain the query. */
 export function searchElements(searchIndex, query) {
   const text = normalizeSearchText(query);
+  // Arabic names are often typed with the article, which the stored names lack.
+  const stem = text.replace(/^ال(?=.)/, '');
   const entries = new Set([
     ...searchIndex.filter(({ identifiers }) => identifiers.includes(text)),
     ...searchIndex.filter(({ names }) => names.some((name) => name.startsWith(text))),
-    ...searchIndex.filter(({ names }) => names.some((name) => name.includes(text))),
+    ...searchIndex.filter(({ names }) => names.some((name) => name.includes(stem))),
   ]);
   return [...entries].map((entry) => entry.element);
 }

@@ -8,8 +8,8 @@ import CollectionCelebration from '../../../shared/components/CollectionCelebrat
 import MascotMessage from '../../../shared/components/MascotMessage';
 import CategoryList from '../components/CategoryList';
 import CollectionHeader from '../components/CollectionHeader';
-import CollectionToolbar from '../components/CollectionToolbar';
 import PeriodicTable from '../components/PeriodicTable';
+import SearchField from '../components/SearchField';
 import SearchResults from '../components/SearchResults';
 import { useElementOpener } from '../hooks/useElementOpener';
 
@@ -33,7 +33,12 @@ export default function CollectionScreen() {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     >
-      <CollectionHeader collectedCount={collection.length} />
+      <CollectionHeader
+        collectedCount={collection.length}
+        hasZoomButton={query === null}
+        isZoomed={isZoomed}
+        onChangeZoom={setIsZoomed}
+      />
       {/* Search hides the table, so that the keyboard covers neither the field nor the results. */}
       {query === null && (
         <>
@@ -46,12 +51,7 @@ export default function CollectionScreen() {
           {collection.length === ELEMENT_COUNT && <CollectionCelebration />}
         </>
       )}
-      <CollectionToolbar
-        query={query}
-        onChangeQuery={setQuery}
-        isZoomed={isZoomed}
-        onToggleZoom={() => setIsZoomed(!isZoomed)}
-      />
+      <SearchField query={query} onChangeQuery={setQuery} />
       {query?.trim() ? (
         <SearchResults {...listProps} query={query} />
       ) : (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Panel from '../../../shared/components/Panel';
 import Typography from '../../../shared/components/Typography';
+import { useLocale } from '../../../shared/i18n/localeContext';
 
 function listNoteKeys(element) {
   return [
@@ -10,6 +11,12 @@ function listNoteKeys(element) {
     element.isElectronConfigPredicted && 'card.note.predictedConfig',
     element.isCategoryPredicted && 'card.note.predictedCategory',
   ].filter(Boolean);
+}
+
+// The mass stays a string, because its trailing zeros and brackets are significant.
+function formatAtomicMass(atomicMass, formatTag) {
+  const usesDecimalComma = (0.5).toLocaleString(formatTag).includes(',');
+  return usesDecimalComma ? atomicMass.replace('.', ',') : atomicMass;
 }
 
 function Fact({ label, value }) {
@@ -27,12 +34,16 @@ function Fact({ label, value }) {
 
 export default function ElementFacts({ element }) {
   const { t } = useTranslation();
+  const { formatTag } = useLocale();
   const noteKeys = listNoteKeys(element);
 
   return (
     <Panel className="gap-2.5 px-4 py-3.5">
       <View className="flex-row flex-wrap gap-x-4 gap-y-2">
-        <Fact label={t('card.atomicMass')} value={element.atomicMass} />
+        <Fact
+          label={t('card.atomicMass')}
+          value={formatAtomicMass(element.atomicMass, formatTag)}
+        />
         <Fact label={t('card.group')} value={element.group ?? '–'} />
         <Fact label={t('card.period')} value={element.period} />
       </View>

@@ -27,7 +27,13 @@ export default function ElementHero({ element, badge }) {
           >
             {atomicNumber}
           </Typography>
-          <Typography variant="symbol" tone="on-category" isNotation hasFixedSpace>
+          <Typography
+            variant="symbol"
+            tone="on-category"
+            isNotation
+            allowFontScaling={false}
+            testID="unscaled-symbol"
+          >
             {symbol}
           </Typography>
         </View>
@@ -35,7 +41,7 @@ export default function ElementHero({ element, badge }) {
       </View>
       <View className="flex-row flex-wrap items-end justify-between gap-2">
         <View className="shrink">
-          <Typography role="heading" variant="title" tone="on-category">
+          <Typography role="heading" variant="title" tone="on-category" hasFixedSpace>
             {t(`elements:${symbol}.name`)}
           </Typography>
           <Typography variant="detail" tone="on-category">

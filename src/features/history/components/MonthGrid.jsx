@@ -7,8 +7,9 @@ import Typography from '../../../shared/components/Typography';
 import { useLocale } from '../../../shared/i18n/localeContext';
 import { getMonthKey } from '../../../shared/lib/dayKey';
 import { useServices } from '../../../shared/lib/servicesContext';
-import { getDayStatus, NAMED_STATUSES } from '../lib/dayStatus';
-import { listMonthWeeks } from '../lib/monthGrid';
+import { MIN_TOUCH_SIZE, useContentWidth } from '../../../shared/styles/layout';
+import { getDayStatus } from '../lib/dayStatus';
+import { DAYS_PER_WEEK, listMonthWeeks } from '../lib/monthGrid';
 import DayGlyph from './DayGlyph';
 
 const GLYPH_SIZE = 36;
@@ -19,10 +20,16 @@ const MONDAY = 2;
 export default function MonthGrid({ monthKey, recordIndex, firstDayKey, todayKey }) {
   const { t } = useTranslation();
   const { dateFormats } = useLocale();
-  const { useCalendars } = useServices();
+  const { getCalendars } = useServices();
   const navigation = useNavigation();
-  const [{ firstWeekday }] = useCalendars();
+  const [{ firstWeekday }] = getCalendars();
+  const gridWidth = Math.max(useContentWidth(), DAYS_PER_WEEK * MIN_TOUCH_SIZE);
   const weeks = listMonthWeeks(monthKey, (firstWeekday ?? MONDAY) - SUNDAY);
+
+  function openDay({ dayKey, completed }) {
+    if (dayKey === todayKey && !completed) navigation.popToTop();
+    else navigation.navigate('PastDay', { dayKey });
+  }
 
   function renderDay(dayKey, columnIndex) {
     if (getMonthKey(dayKey) !== monthKey) return <View key={columnIndex} className="flex-1" />;
@@ -33,7 +40,7 @@ export default function MonthGrid({ monthKey, recordIndex, firstDayKey, todayKey
     const labelParts = [
       dateFormats.formatFullDate(dayKey),
       record?.cardOpened && t(`elements:${element.symbol}.name`),
-      NAMED_STATUSES.includes(status) && t(`history.status.${status}`),
+      status !== 'blank' && t(`history.status.${status}`),
     ];
     return (
       <Pressable
@@ -41,7 +48,7 @@ export default function MonthGrid({ monthKey, recordIndex, firstDayKey, todayKey
         role="button"
         aria-label={labelParts.filter(Boolean).join(', ')}
         disabled={!record?.cardOpened}
-        onPress={() => navigation.navigate('PastDay', { dayKey })}
+        onPress={() => openDay(record)}
         testID={`calendar-day-${dayKey}`}
         className="flex-1 items-center active:opacity-60"
       >
@@ -60,8 +67,8 @@ export default function MonthGrid({ monthKey, recordIndex, firstDayKey, todayKey
   }
 
   return (
-    <View className="-mx-3.5 gap-2">
-      <View aria-hidden className="flex-row">
+    <View testID="month-grid" className="gap-2 self-center" style={{ width: gridWidth }}>
+      <View aria-hidden testID="weekday-initials" className="flex-row">
         {weeks[0].map((dayKey, columnIndex) => (
           <Typography
             key={columnIndex}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Panel from '../../../shared/components/Panel';
 import Typography from '../../../shared/components/Typography';
 import { useLocale } from '../../../shared/i18n/localeContext';
+import { convertDigitsToAscii } from '../../../shared/lib/convertDigitsToAscii';
 
 function StatisticCard({ label, value }) {
   return (
@@ -24,15 +25,12 @@ function StatisticCard({ label, value }) {
 export default function StatisticCards({ completedCount, quizAccuracy, bestStreak }) {
   const { t } = useTranslation();
   const { formatTag } = useLocale();
-  const accuracyText = quizAccuracy?.toLocaleString(formatTag, {
-    style: 'percent',
-    numberingSystem: 'latn',
-  });
+  const accuracyText = quizAccuracy?.toLocaleString(formatTag, { style: 'percent' }) ?? '–';
 
   return (
     <View className="flex-row flex-wrap gap-2">
       <StatisticCard label={t('history.daysCompleted')} value={completedCount} />
-      <StatisticCard label={t('history.quizAccuracy')} value={accuracyText ?? '–'} />
+      <StatisticCard label={t('history.quizAccuracy')} value={convertDigitsToAscii(accuracyText)} />
       <StatisticCard label={t('result.bestStreak')} value={bestStreak} />
     </View>
   );

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Icon from '../../../shared/components/Icon';
 import Typography from '../../../shared/components/Typography';
-import { NAMED_STATUSES } from '../lib/dayStatus';
 
+const STATUSES = ['completed', 'started', 'revived', 'missed'];
 const SWATCH_CLASSES = {
   completed: 'h-3 w-3 rounded bg-muted',
   started: 'h-3 w-3 rounded border-2 border-muted',
@@ -16,7 +16,7 @@ export default function StatusLegend() {
 
   return (
     <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 gap-y-1">
-      {NAMED_STATUSES.map((status) => (
+      {STATUSES.map((status) => (
         <View key={status} className="flex-row items-center gap-1.5">
           {status === 'revived' ? (
             <Icon source={RotateCcw} size={12} tone="accent" />

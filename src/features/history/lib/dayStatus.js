@@ -10,6 +10,3 @@ export function getDayStatus({ record, dayKey, firstDayKey, todayKey }) {
   if (dayKey === todayKey) return 'today';
   return firstDayKey && dayKey > firstDayKey ? 'missed' : 'blank';
 }
-
-/** The statuses that have a name in the legend and for screen readers. */
-export const NAMED_STATUSES = ['completed', 'started', 'revived', 'missed'];

@@ -3,30 +3,33 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import ActionButton from '../../../shared/components/ActionButton';
 import StackLayout from '../../../shared/components/StackLayout';
+import Typography from '../../../shared/components/Typography';
 import {
   addToCoefficient,
   createInitialCoefficients,
   isBalanced,
 } from '../../../shared/lib/equation';
 import { playOutcomeHaptic } from '../../../shared/lib/haptics';
-import { hideToast, showToast } from '../../../shared/stores/toastStore';
+import { useIsShortScreen } from '../../../shared/styles/layout';
+import AtomCountChips from '../../reaction/components/AtomCountChips';
 import AtomCountTable from '../../reaction/components/AtomCountTable';
 import EquationEditor from '../../reaction/components/EquationEditor';
 import ReactionOutcome from '../../reaction/components/ReactionOutcome';
 
 const OUTCOME_TITLE_KEYS = { solved: 'reaction.solved', revealed: 'practice.answer' };
+const MAX_STEPPER_COUNT_ABOVE_FOLD = 4;
 
 export default function PracticePuzzle({ equation, onNext }) {
   const { t } = useTranslation();
   const [coefficients, setCoefficients] = useState(() => createInitialCoefficients(equation));
-  const [hasMissed, setHasMissed] = useState(false);
+  const [missedCoefficients, setMissedCoefficients] = useState(null);
   const [outcome, setOutcome] = useState(null);
+  const isTableBelowFold = useIsShortScreen() || coefficients.length > MAX_STEPPER_COUNT_ABOVE_FOLD;
   const stepCoefficient = useCallback((speciesIndex, delta) => {
     setCoefficients((current) => addToCoefficient(current, speciesIndex, delta));
   }, []);
 
   function finishPuzzle(nextOutcome) {
-    hideToast();
     setOutcome(nextOutcome);
     AccessibilityInfo.announceForAccessibility(t(OUTCOME_TITLE_KEYS[nextOutcome]));
   }
@@ -37,8 +40,8 @@ export default function PracticePuzzle({ equation, onNext }) {
     if (isSolved) {
       finishPuzzle('solved');
     } else {
-      setHasMissed(true);
-      showToast({ title: t('reaction.notBalanced') });
+      setMissedCoefficients(coefficients);
+      AccessibilityInfo.announceForAccessibility(t('reaction.notBalanced'));
     }
   }
 
@@ -62,21 +65,29 @@ export default function PracticePuzzle({ equation, onNext }) {
       key="inProgress"
       title={t('practice.title')}
       footer={
-        <View className="flex-row flex-wrap gap-2">
-          <ActionButton
-            variant="secondary"
-            label={t('practice.showAnswer')}
-            onPress={() => finishPuzzle('revealed')}
-            className="shrink grow"
-            testID="show-answer"
-          />
-          <ActionButton
-            label={t('reaction.check')}
-            onPress={checkCoefficients}
-            className="shrink grow"
-            testID="check-practice"
-          />
-        </View>
+        <>
+          {coefficients === missedCoefficients && (
+            <Typography role="alert" variant="detail" tone="danger" isCentered>
+              {t('reaction.notBalanced')}
+            </Typography>
+          )}
+          {isTableBelowFold && <AtomCountChips equation={equation} coefficients={coefficients} />}
+          <View className="flex-row flex-wrap gap-2">
+            <ActionButton
+              variant="secondary"
+              label={t('practice.showAnswer')}
+              onPress={() => finishPuzzle('revealed')}
+              className="shrink grow"
+              testID="show-answer"
+            />
+            <ActionButton
+              label={t('reaction.check')}
+              onPress={checkCoefficients}
+              className="shrink grow"
+              testID="check-practice"
+            />
+          </View>
+        </>
       }
     >
       <EquationEditor equation={equation} coefficients={coefficients} onStep={stepCoefficient} />
@@ -84,7 +95,7 @@ export default function PracticePuzzle({ equation, onNext }) {
         title={t('practice.atomCounts')}
         equation={equation}
         coefficients={coefficients}
-        showsArithmetic={hasMissed}
+        showsArithmetic={missedCoefficients !== null}
       />
     </StackLayout>
   );

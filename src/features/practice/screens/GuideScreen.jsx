@@ -5,12 +5,15 @@ import ActionButton from '../../../shared/components/ActionButton';
 import MascotMessage from '../../../shared/components/MascotMessage';
 import StackLayout from '../../../shared/components/StackLayout';
 import StepIndicator from '../../../shared/components/StepIndicator';
+import { useIsShortScreen } from '../../../shared/styles/layout';
+import AtomCountChips from '../../reaction/components/AtomCountChips';
 import AtomCountTable from '../../reaction/components/AtomCountTable';
 import EquationText from '../../reaction/components/EquationText';
 import { EXAMPLE_EQUATION, EXAMPLE_STEPS } from '../lib/workedExample';
 
 export default function GuideScreen({ navigation }) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const [stepIndex, setStepIndex] = useState(0);
   const { name, coefficients } = EXAMPLE_STEPS[stepIndex];
   const isLastStep = stepIndex === EXAMPLE_STEPS.length - 1;
@@ -21,6 +24,14 @@ export default function GuideScreen({ navigation }) {
       t(`guide.${EXAMPLE_STEPS[nextStepIndex].name}.text`),
     );
   }
+
+  const atomCountTable = (
+    <AtomCountTable
+      title={t('practice.atomCounts')}
+      equation={EXAMPLE_EQUATION}
+      coefficients={coefficients}
+    />
+  );
 
   return (
     <StackLayout
@@ -56,11 +67,11 @@ export default function GuideScreen({ navigation }) {
       <View className="rounded-card bg-accent-subtle p-4">
         <EquationText equation={EXAMPLE_EQUATION} coefficients={coefficients} />
       </View>
-      <AtomCountTable
-        title={t('practice.atomCounts')}
-        equation={EXAMPLE_EQUATION}
-        coefficients={coefficients}
-      />
+      {isShortScreen ? (
+        <AtomCountChips equation={EXAMPLE_EQUATION} coefficients={coefficients} />
+      ) : (
+        atomCountTable
+      )}
       <MascotMessage
         title={t(`guide.${name}.title`)}
         text={t(`guide.${name}.text`)}
@@ -68,6 +79,7 @@ export default function GuideScreen({ navigation }) {
         mood={isLastStep ? 'celebrating' : 'content'}
         isAnimated
       />
+      {isShortScreen && atomCountTable}
     </StackLayout>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { getElement, getQuiz } from '../../../content/catalog';
@@ -22,6 +23,7 @@ export default function QuizScreen({ navigation, route }) {
   const { atomicNumber, quizChoice, quizCorrect } = useDayRecord(dayKey);
   const element = getElement(atomicNumber);
   const isAnswered = quizChoice !== null;
+  const [wasAnsweredAtOpening] = useState(isAnswered);
 
   function describeOutcome(isCorrect) {
     if (isCorrect) return t('quiz.correctTitle');
@@ -65,7 +67,7 @@ export default function QuizScreen({ navigation, route }) {
       </Typography>
       <QuizOptions element={element} choice={quizChoice} onChoose={chooseOption} />
       {isAnswered && (
-        <ScrollTarget>
+        <ScrollTarget isNew={!wasAnsweredAtOpening}>
           <QuizExplanation element={element} isCorrect={quizCorrect} />
         </ScrollTarget>
       )}

@@ -19,7 +19,7 @@ export default function AtomCountTable({
   const maxCount = Math.max(...atomCounts.flatMap(({ left, right }) => [left, right]));
 
   return (
-    <Panel className="px-4 py-3.5">
+    <Panel testID="atom-counts" className="px-4 py-3.5">
       <Typography role="heading" weight="semibold">
         {title}
       </Typography>

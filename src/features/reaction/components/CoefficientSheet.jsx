@@ -6,7 +6,6 @@ import { describeSpecies } from '../../../content/spokenNotation';
 import Sheet from '../../../shared/components/Sheet';
 import Typography from '../../../shared/components/Typography';
 import { MAX_COEFFICIENT } from '../../../shared/lib/equation';
-import { playSelectionHaptic } from '../../../shared/lib/haptics';
 import { LEFT_TO_RIGHT } from '../../../shared/styles/layout';
 
 const OPTIONS = Array.from({ length: MAX_COEFFICIENT }, (_, index) => index + 1);
@@ -17,7 +16,6 @@ export default function CoefficientSheet({ species, value, onSelect, onDismiss }
 
   function selectOption(option) {
     onSelect(option);
-    playSelectionHaptic();
     dismiss();
   }
 

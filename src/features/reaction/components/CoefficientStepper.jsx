@@ -8,11 +8,9 @@ import { describeSpecies } from '../../../content/spokenNotation';
 import IconButton from '../../../shared/components/IconButton';
 import Typography from '../../../shared/components/Typography';
 import { MAX_COEFFICIENT, MIN_COEFFICIENT } from '../../../shared/lib/equation';
-import { playSelectionHaptic } from '../../../shared/lib/haptics';
 import { LEFT_TO_RIGHT } from '../../../shared/styles/layout';
+import { useChangeHaptic } from '../hooks/useChangeHaptic';
 import { useStepperSwipe } from '../hooks/useStepperSwipe';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
 
 const StepButton = memo(function StepButton({ delta, onStep, labelKey, ...buttonProps }) {
   const { t } = useTranslation();
@@ -23,14 +21,9 @@ const StepButton = memo(function StepButton({ delta, onStep, labelKey, ...button
 
 function CoefficientStepper({ species, speciesIndex, value, onStep, onOpenGrid }) {
   const { t } = useTranslation();
-  const stepValue = useCallback(
-    (delta) => {
-      onStep(speciesIndex, delta);
-      playSelectionHaptic();
-    },
-    [onStep, speciesIndex],
-  );
+  const stepValue = useCallback((delta) => onStep(speciesIndex, delta), [onStep, speciesIndex]);
   const swipeGesture = useStepperSwipe(stepValue, `coefficient-swipe-${speciesIndex}`);
+  useChangeHaptic(value);
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }) {
     if (actionName === 'increment') stepValue(1);
@@ -49,9 +42,14 @@ function CoefficientStepper({ species, speciesIndex, value, onStep, onOpenGrid }
         aria-valuenow={value}
         // Without a text value, screen readers announce a percentage.
         aria-valuetext={String(value)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityActions={[
+          { name: 'increment', label: t('reaction.increase') },
+          { name: 'decrement', label: t('reaction.decrease') },
+          { name: 'activate', label: t('reaction.chooseCoefficient') },
+        ]}
+        onAccessibilityTap={() => onOpenGrid(speciesIndex)}
         onAccessibilityAction={handleAccessibilityAction}
-        className="flex-row flex-wrap items-center gap-x-3.5"
+        className="flex-row flex-wrap-reverse items-center gap-x-3.5"
         style={LEFT_TO_RIGHT}
       >
         <View className="flex-row items-center rounded-button bg-surface-muted p-0.5">

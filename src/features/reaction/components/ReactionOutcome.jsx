@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import MascotMessage from '../../../shared/components/MascotMessage';
@@ -10,6 +12,13 @@ import EquationPanel from './EquationPanel';
 export default function ReactionOutcome({ title, equation, solution, mascotCategory }) {
   const { t } = useTranslation();
   const factor = solution ? findCommonFactor(solution) : 1;
+  const navigation = useNavigation();
+
+  // No stepper is on screen, so the iOS back gesture conflicts with nothing.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: true });
+    return () => navigation.setOptions({ gestureEnabled: false });
+  }, [navigation]);
 
   return (
     <View className="gap-3">

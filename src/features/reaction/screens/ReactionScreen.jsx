@@ -1,17 +1,18 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getEquation } from '../../../content/catalog';
 import { STEP_COUNT } from '../../../progress/lib/dayRecord';
-import { useDayRecord } from '../../../progress/stores/progressContext';
+import { useDayRecord, useProgress } from '../../../progress/stores/progressContext';
 import ActionButton from '../../../shared/components/ActionButton';
 import ScrollTarget from '../../../shared/components/ScrollTarget';
 import StackLayout from '../../../shared/components/StackLayout';
 import StepIndicator from '../../../shared/components/StepIndicator';
+import Typography from '../../../shared/components/Typography';
 import AtomCountTable from '../components/AtomCountTable';
+import CheckControls from '../components/CheckControls';
 import DailyEquationEditor from '../components/DailyEquationEditor';
 import DailyReactionOutcome from '../components/DailyReactionOutcome';
-import ReactionInstructions from '../components/ReactionInstructions';
-import TriesIndicator from '../components/TriesIndicator';
-import { useReactionCheck } from '../hooks/useReactionCheck';
+import GuideTip from '../components/GuideTip';
 
 // Leaves out the coefficients, so that a stepper change renders the editor only.
 function selectCheckState({ coefficients, ...checkState }) {
@@ -22,7 +23,8 @@ export default function ReactionScreen({ navigation, route }) {
   const { dayKey } = route.params;
   const { t } = useTranslation();
   const record = useDayRecord(dayKey, selectCheckState);
-  const submitCheck = useReactionCheck(dayKey, record.triesUsed);
+  const [initialTriesUsed] = useState(record.triesUsed);
+  const isFirstReaction = useProgress((state) => state.streak.best === 0);
   const equation = getEquation(record.equationIndex);
   const headerProps = {
     title: t('steps.reaction'),
@@ -50,16 +52,12 @@ export default function ReactionScreen({ navigation, route }) {
     <StackLayout
       key="inProgress"
       {...headerProps}
-      footer={
-        <>
-          <TriesIndicator triesUsed={record.triesUsed} />
-          <ActionButton label={t('reaction.check')} onPress={submitCheck} testID="check-reaction" />
-        </>
-      }
+      footer={<CheckControls dayKey={dayKey} triesUsed={record.triesUsed} />}
     >
+      {isFirstReaction && <GuideTip />}
       <DailyEquationEditor dayKey={dayKey} equation={equation} />
       {record.lastCheckedCoefficients ? (
-        <ScrollTarget key={record.triesUsed}>
+        <ScrollTarget key={record.triesUsed} isNew={record.triesUsed > initialTriesUsed}>
           <AtomCountTable
             title={t('reaction.notBalanced')}
             caption={t('reaction.lastCheck')}
@@ -69,7 +67,9 @@ export default function ReactionScreen({ navigation, route }) {
           />
         </ScrollTarget>
       ) : (
-        <ReactionInstructions />
+        <Typography variant="detail" weight="regular" tone="muted" isCentered className="mt-2 px-4">
+          {t('reaction.instruction')}
+        </Typography>
       )}
     </StackLayout>
   );

@@ -19,17 +19,6 @@ export default function RevivalBanner({ todayKey, dayCount }) {
       <Typography variant="detail" tone="muted">
         {t('revival.offer', { count: dayCount })}
       </Typography>
-      {hasFailed && (
-        <Typography
-          role="alert"
-          testID="revival-error"
-          variant="detail"
-          weight="semibold"
-          tone="danger"
-        >
-          {t(`revival.${status}`)}
-        </Typography>
-      )}
       <ActionButton
         icon={Play}
         label={t(isBusy ? `revival.${status}` : 'revival.watch')}
@@ -38,6 +27,18 @@ export default function RevivalBanner({ todayKey, dayCount }) {
         className="mt-1.5"
         testID="start-revival"
       />
+      {hasFailed && (
+        <Typography
+          role="alert"
+          testID="revival-error"
+          variant="detail"
+          weight="semibold"
+          tone="danger"
+          className="mt-1"
+        >
+          {t(`revival.${status}`)}
+        </Typography>
+      )}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
@@ -14,6 +15,7 @@ import { playRewardedAd } from '../lib/playRewardedAd';
 export function useRevival(todayKey) {
   const { t } = useTranslation();
   const { rewardedAd } = useServices();
+  const navigation = useNavigation();
   const reviveStreak = useProgress((state) => state.reviveStreak);
   const [status, setStatus] = useState('offer');
   const isRunningRef = useRef(false);
@@ -22,16 +24,20 @@ export function useRevival(todayKey) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setStatus('loading');
-    const outcome = await playRewardedAd(rewardedAd, () => setStatus('playing'));
+    const outcome = await playRewardedAd(rewardedAd, {
+      // A video must not open over another screen.
+      isCancelled: () => !navigation.isFocused(),
+      onLoaded: () => setStatus('playing'),
+    });
     isRunningRef.current = false;
 
-    if (outcome !== 'completed') {
+    if (outcome !== 'completed' && outcome !== 'cancelled') {
       setStatus(outcome);
       AccessibilityInfo.announceForAccessibility(t(`revival.${outcome}`));
       return;
     }
     setStatus('offer');
-    if (reviveStreak(todayKey)) {
+    if (outcome === 'completed' && reviveStreak(todayKey)) {
       playOutcomeHaptic(true);
       showToast({ title: t('revival.restored') });
     }

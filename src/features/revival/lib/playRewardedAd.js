@@ -1,4 +1,4 @@
-export const LOAD_TIMEOUT_MS = 10_000;
+const LOAD_TIMEOUT_MS = 10_000;
 
 /** Resolves to true when the ad has loaded, or aborts it and resolves to false on timeout. */
 function loadWithinTimeout(rewardedAd) {
@@ -14,11 +14,12 @@ function loadWithinTimeout(rewardedAd) {
   return Promise.race([timeout, load]).finally(() => clearTimeout(timeoutId));
 }
 
-/** Resolves to 'completed', 'skipped', 'failed', 'timedOut' or 'offline'. */
-export async function playRewardedAd(rewardedAd, onLoaded) {
+/** Resolves to 'completed', 'skipped', 'failed', 'timedOut', 'offline' or 'cancelled'. */
+export async function playRewardedAd(rewardedAd, { isCancelled, onLoaded }) {
   try {
     if (!(await rewardedAd.isOnline())) return 'offline';
     if (!(await loadWithinTimeout(rewardedAd))) return 'timedOut';
+    if (isCancelled()) return 'cancelled';
     onLoaded();
     return await rewardedAd.show();
   } catch {

@@ -25,7 +25,12 @@ export default function OptionRow({
             {label}
           </Typography>
           {value && (
-            <Typography variant="detail" tone="muted" className="shrink">
+            <Typography
+              variant="detail"
+              weight={onPress ? 'bold' : 'medium'}
+              tone={onPress ? 'foreground' : 'muted'}
+              className="shrink"
+            >
               {value}
             </Typography>
           )}
@@ -41,7 +46,14 @@ export default function OptionRow({
     </View>
   );
 
-  if (control) return content;
+  if (control) {
+    // The control is the accessible element; the row only enlarges its touch target.
+    return (
+      <Pressable accessible={false} onPress={onPress}>
+        {content}
+      </Pressable>
+    );
+  }
   if (!onPress) {
     return (
       <View accessible aria-label={spokenLabel}>

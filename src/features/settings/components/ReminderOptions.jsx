@@ -3,6 +3,8 @@ import Bell from 'lucide-static/icons/bell.svg';
 import Clock from 'lucide-static/icons/clock.svg';
 import ExternalLink from 'lucide-static/icons/external-link.svg';
 import ShieldCheck from 'lucide-static/icons/shield-check.svg';
+import ShieldOff from 'lucide-static/icons/shield-off.svg';
+import Shield from 'lucide-static/icons/shield.svg';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native';
@@ -13,6 +15,8 @@ import { useReminder } from '../../reminder/stores/reminderContext';
 import OptionGroup from './OptionGroup';
 import OptionRow from './OptionRow';
 
+const PERMISSION_ICONS = { granted: ShieldCheck, undetermined: Shield, denied: ShieldOff };
+
 function getWarningKey({ permissionStatus, hasSchedulingFailed }) {
   if (permissionStatus === 'denied') return 'settings.blocked';
   return hasSchedulingFailed ? 'settings.schedulingFailed' : null;
@@ -21,12 +25,13 @@ function getWarningKey({ permissionStatus, hasSchedulingFailed }) {
 export default function ReminderOptions() {
   const { t } = useTranslation();
   const { dateFormats } = useLocale();
-  const { TimePicker, openSystemSettings, useCalendars } = useServices();
-  const [{ uses24hourClock }] = useCalendars();
+  const { TimePicker, openSystemSettings, getCalendars } = useServices();
+  const [{ uses24hourClock }] = getCalendars();
   const palette = usePalette();
   const reminder = useReminder((state) => state);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { settings, permissionStatus, hasSchedulingFailed } = reminder;
+  const isSwitchOn = settings.reminderEnabled && !hasSchedulingFailed;
   const warningKey = getWarningKey(reminder);
 
   return (
@@ -36,10 +41,11 @@ export default function ReminderOptions() {
           icon={Bell}
           label={t('settings.dailyReminder')}
           warning={warningKey && t(warningKey)}
+          onPress={() => reminder.setReminderEnabled(!isSwitchOn)}
           control={
             <Switch
               aria-label={t('settings.dailyReminder')}
-              value={settings.reminderEnabled && !hasSchedulingFailed}
+              value={isSwitchOn}
               onValueChange={reminder.setReminderEnabled}
               testID="reminder-switch"
               trackColor={{ false: palette['border-strong'], true: palette.accent }}
@@ -59,7 +65,7 @@ export default function ReminderOptions() {
           />
         )}
         <OptionRow
-          icon={ShieldCheck}
+          icon={PERMISSION_ICONS[permissionStatus]}
           label={t('settings.notifications')}
           value={t(`settings.permission.${permissionStatus}`)}
         />

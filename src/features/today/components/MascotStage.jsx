@@ -6,7 +6,7 @@ import { STEP_COUNT } from '../../../progress/lib/dayRecord';
 import { useProgress } from '../../../progress/stores/progressContext';
 import Mascot from '../../../shared/components/mascot/Mascot';
 import Typography from '../../../shared/components/Typography';
-import { useIsShortScreen } from '../../../shared/styles/layout';
+import { LEFT_TO_RIGHT, useIsShortScreen } from '../../../shared/styles/layout';
 import Countdown from '../../result/components/Countdown';
 import { getMascotMessageKey, getMascotMood } from '../lib/mascotState';
 
@@ -50,6 +50,7 @@ export default function MascotStage({ dayKey, category, finishedStepCount, strea
     </View>
   );
 
+  if (isShortScreen && !message) return null;
   if (isShortScreen) {
     return (
       <View className="grow flex-row items-center justify-center gap-2">
@@ -62,7 +63,10 @@ export default function MascotStage({ dayKey, category, finishedStepCount, strea
     <View className="grow items-center justify-center pt-1">
       {message}
       {message && (
-        <View className="-mt-[7px] mb-1 h-3 w-3 rotate-45 border-b border-r border-border bg-surface" />
+        <View
+          className="-mt-[7px] mb-1 h-3 w-3 rotate-45 border-b border-r border-border bg-surface"
+          style={LEFT_TO_RIGHT}
+        />
       )}
       <FlexibleMascot {...mascotProps} />
     </View>

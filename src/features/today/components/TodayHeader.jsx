@@ -12,11 +12,10 @@ import Icon from '../../../shared/components/Icon';
 import Typography from '../../../shared/components/Typography';
 import { useLocale } from '../../../shared/i18n/localeContext';
 import { getDayNumber } from '../../../shared/lib/dayKey';
-import { useContentWidth } from '../../../shared/styles/layout';
+import { useIsShortScreen } from '../../../shared/styles/layout';
 
-// Estimates that choose between the long and the short date; a date that still overflows wraps.
-const MEAN_CHARACTER_WIDTH = 10.5;
-const CHIPS_WIDTH = 150;
+// A longer date does not fit beside the counters.
+const MAX_LONG_DATE_LENGTH = 19;
 
 function CounterChip({ label, text, icon, isWarning = false, onPress }) {
   return (
@@ -47,7 +46,7 @@ function TodayHeader({ todayKey, streak, isAtRisk }) {
   const navigation = useNavigation();
   const collectedCount = useProgress((state) => state.collection.length);
   const longDate = dateFormats.formatHeadingDate(todayKey);
-  const fitsLongDate = longDate.length * MEAN_CHARACTER_WIDTH <= useContentWidth() - CHIPS_WIDTH;
+  const fitsLongDate = !useIsShortScreen() && longDate.length <= MAX_LONG_DATE_LENGTH;
   const streakDayCount = getDisplayedStreak(streak, todayKey);
   const streakLabel = t('today.streak', { count: streakDayCount });
 

@@ -1,0 +1,3 @@
+export function listScheduledTimes(fakeNotifier) {
+  return [...fakeNotifier.schedules.values()].map((schedule) => schedule.time);
+}

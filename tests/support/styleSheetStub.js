@@ -1,2 +1,0 @@
-// Replaces global.css, which only Metro can compile.
-export default {};

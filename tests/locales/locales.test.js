@@ -3,7 +3,8 @@ import { isSingleNumberForm, listExpectedKeys, readEntries } from './localeTexts
 
 const PLACEHOLDER = /{{\w+}}/g;
 const FORMULA = /(?:[A-Z][a-z]?[₀-₉]*)*[A-Z][a-z]?[₀-₉]+(?:[A-Z][a-z]?[₀-₉]*)*/g;
-const YEAR = /(?<![\d,.])(?:1\d|20)\d\d(?!\d)/g;
+// A decade such as "1790s" is not a year: many languages write it with its century.
+const YEAR = /(?<![\d,.])(?:1\d|20)\d\d(?![\ds])/g;
 const MIN_PHRASE_WORD_COUNT = 4;
 const SENTENCE_WORD_COUNT = 12;
 

@@ -1,4 +1,4 @@
-import { countDaysBetween } from '../../shared/lib/dayKey';
+import { countDaysBetween, isNextDay } from '../../shared/lib/dayKey';
 
 /**
  * Computes the StreakState from the whole history, so that a clock change cannot corrupt it.
@@ -16,8 +16,7 @@ export function calculateStreak({ completedDayKeys, revivedDayKeys, todayKey, st
   let lastCompletedDayKey = null;
   let lastRevivedDayKey = null;
   for (const dayKey of dayKeys) {
-    const isConsecutive =
-      lastCompletedDayKey !== null && countDaysBetween(lastCompletedDayKey, dayKey) === 1;
+    const isConsecutive = lastCompletedDayKey !== null && isNextDay(lastCompletedDayKey, dayKey);
     if (!isConsecutive) current = 0;
     if (completedKeySet.has(dayKey)) current += 1;
     else lastRevivedDayKey = dayKey;

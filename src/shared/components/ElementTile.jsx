@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { CATEGORY_COLORS } from '../styles/categoryColors';
 import { createTileStyle } from '../styles/layout';
 import Typography from './Typography';
 
-export default function ElementTile({ element, size = 36, variant = 'detail' }) {
+function ElementTile({ element, size = 36, variant = 'detail' }) {
   return (
     <View
       className="items-center justify-center"
@@ -15,3 +16,5 @@ export default function ElementTile({ element, size = 36, variant = 'detail' }) 
     </View>
   );
 }
+
+export default memo(ElementTile);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-static/icons/chevron-left.svg';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,10 +11,23 @@ import Typography from './Typography';
 
 const BOTTOM_PADDING = 12;
 
-/** The frame of a pushed screen: a header with a back button, scrolling content, a fixed footer. */
-export default function StackLayout({ title, headerAccessory, footer, children }) {
+const BackButton = memo(function BackButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+
+  return (
+    <IconButton
+      source={ChevronLeft}
+      isDirectional
+      label={t('common.back')}
+      onPress={() => navigation.goBack()}
+      testID="go-back"
+    />
+  );
+});
+
+/** The frame of a pushed screen: a header with a back button, scrolling content, a fixed footer. */
+export default function StackLayout({ title, headerAccessory, footer, children }) {
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef(null);
   const safeBottomPadding = insets.bottom + BOTTOM_PADDING;
@@ -22,13 +35,7 @@ export default function StackLayout({ title, headerAccessory, footer, children }
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <View className="min-h-[52px] flex-row items-center pe-margin ps-2">
-        <IconButton
-          source={ChevronLeft}
-          isDirectional
-          label={t('common.back')}
-          onPress={() => navigation.goBack()}
-          testID="go-back"
-        />
+        <BackButton />
         <Typography role="heading" weight="semibold" className="me-3 flex-1">
           {title}
         </Typography>

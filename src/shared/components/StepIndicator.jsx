@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-export default function StepIndicator({ stepIndex, stepCount }) {
+function StepIndicator({ stepIndex, stepCount }) {
   const { t } = useTranslation();
 
   return (
@@ -24,3 +25,5 @@ export default function StepIndicator({ stepIndex, stepCount }) {
     </View>
   );
 }
+
+export default memo(StepIndicator);

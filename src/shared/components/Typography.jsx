@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { PixelRatio, Text } from 'react-native';
 import { markRightToLeftText } from '../i18n/bidi';
 import { useLocale } from '../i18n/localeContext';
@@ -51,7 +52,7 @@ function createCappedStyle(variant, hasTallGlyphs) {
  * `isNotation` marks symbols, formulas and figures, which look the same in every language.
  * `hasFixedSpace` limits font scaling for text whose container cannot grow, such as a tile.
  */
-export default function Typography({
+function Typography({
   variant = 'body',
   weight = VARIANTS[variant].weight,
   tone = 'foreground',
@@ -89,3 +90,5 @@ export default function Typography({
     </Text>
   );
 }
+
+export default memo(Typography);

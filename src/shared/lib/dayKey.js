@@ -23,6 +23,17 @@ export function countDaysBetween(startDayKey, endDayKey) {
   return dayjs.utc(endDayKey).diff(dayjs.utc(startDayKey), 'day');
 }
 
+export function getDayOfMonth(dayKey) {
+  return Number(dayKey.slice(8));
+}
+
+/** Parses dates only across months, because a streak calls this for every day of its history. */
+export function isNextDay(dayKey, nextDayKey) {
+  if (getMonthKey(dayKey) !== getMonthKey(nextDayKey))
+    return countDaysBetween(dayKey, nextDayKey) === 1;
+  return getDayOfMonth(nextDayKey) === getDayOfMonth(dayKey) + 1;
+}
+
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekdayIndex(dayKey) {
   return dayjs.utc(dayKey).day();

@@ -1,7 +1,8 @@
-import { useColorScheme } from 'react-native';
-import palettes from './palettes.json';
+import { createContext, useContext } from 'react';
+
+export const PaletteContext = createContext(null);
 
 /** Returns the theme's colors, for props that take no class name. */
 export function usePalette() {
-  return useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+  return useContext(PaletteContext);
 }

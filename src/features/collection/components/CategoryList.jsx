@@ -4,10 +4,12 @@ import { View } from 'react-native';
 import { ELEMENTS } from '../../../content/catalog';
 import Typography from '../../../shared/components/Typography';
 import { CATEGORY_COLORS } from '../../../shared/styles/categoryColors';
+import { useCellDescriber } from '../hooks/useCellDescriber';
 import CollectedTile from './CollectedTile';
 
 function CategorySection({ category, collectedNumbers, onOpenElement }) {
   const { t } = useTranslation();
+  const describeCell = useCellDescriber();
   const elements = ELEMENTS.filter((element) => element.category === category);
   const collectedElements = elements.filter(({ atomicNumber }) =>
     collectedNumbers.has(atomicNumber),
@@ -34,7 +36,12 @@ function CategorySection({ category, collectedNumbers, onOpenElement }) {
       {collectedElements.length > 0 && (
         <View className="flex-row flex-wrap gap-[7px]">
           {collectedElements.map((element) => (
-            <CollectedTile key={element.symbol} element={element} onOpenElement={onOpenElement} />
+            <CollectedTile
+              key={element.symbol}
+              element={element}
+              label={describeCell(element, true)}
+              onOpenElement={onOpenElement}
+            />
           ))}
         </View>
       )}

@@ -1,17 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import ElementTile from '../../../shared/components/ElementTile';
 import { MIN_TOUCH_SIZE } from '../../../shared/styles/layout';
-import { describeCell } from '../lib/describeCell';
 
 /** A button that opens a collected element. `children` appear beside its tile. */
-export default function CollectedTile({ element, onOpenElement, children }) {
-  const { t } = useTranslation();
-
+export default function CollectedTile({ element, label, onOpenElement, children }) {
   return (
     <Pressable
       role="button"
-      aria-label={describeCell(t, element, true)}
+      aria-label={label}
       onPress={() => onOpenElement(element.atomicNumber)}
       testID={`collected-tile-${element.symbol}`}
       className="flex-row items-center gap-3 active:opacity-60"

@@ -2,16 +2,20 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ELEMENTS } from '../../../content/catalog';
+import Deferred from '../../../shared/components/Deferred';
 import MascotMessage from '../../../shared/components/MascotMessage';
 import Typography from '../../../shared/components/Typography';
+import { useCellDescriber } from '../hooks/useCellDescriber';
 import { createSearchIndex, searchElements } from '../lib/elementSearch';
 import CollectedTile from './CollectedTile';
 
-const ResultRow = memo(function ResultRow({ element, onOpenElement }) {
+const ROW_COUNT_ABOVE_KEYBOARD = 7;
+
+const ResultRow = memo(function ResultRow({ element, label, onOpenElement }) {
   const { t } = useTranslation();
 
   return (
-    <CollectedTile element={element} onOpenElement={onOpenElement}>
+    <CollectedTile element={element} label={label} onOpenElement={onOpenElement}>
       <View className="flex-1">
         <Typography weight="semibold">{t(`elements:${element.symbol}.name`)}</Typography>
         <Typography variant="caption" tone="muted">
@@ -24,15 +28,23 @@ const ResultRow = memo(function ResultRow({ element, onOpenElement }) {
 
 export default function SearchResults({ query, collectedNumbers, onOpenElement }) {
   const { t } = useTranslation();
+  const describeCell = useCellDescriber();
   const searchIndex = useMemo(() => {
     const elements = ELEMENTS.filter(({ atomicNumber }) => collectedNumbers.has(atomicNumber));
     return createSearchIndex(t, elements);
   }, [t, collectedNumbers]);
-  const matches = searchElements(searchIndex, query);
+  const rows = searchElements(searchIndex, query).map((element) => (
+    <ResultRow
+      key={element.symbol}
+      element={element}
+      label={describeCell(element, true)}
+      onOpenElement={onOpenElement}
+    />
+  ));
 
   return (
     <View testID="search-results" className="gap-2.5">
-      {matches.length === 0 && (
+      {rows.length === 0 && (
         <MascotMessage
           title={t('collection.noMatches')}
           text={t('collection.noMatchesDetail')}
@@ -40,9 +52,8 @@ export default function SearchResults({ query, collectedNumbers, onOpenElement }
           fillLevel={0}
         />
       )}
-      {matches.map((element) => (
-        <ResultRow key={element.symbol} element={element} onOpenElement={onOpenElement} />
-      ))}
+      {rows.slice(0, ROW_COUNT_ABOVE_KEYBOARD)}
+      <Deferred>{rows.slice(ROW_COUNT_ABOVE_KEYBOARD)}</Deferred>
     </View>
   );
 }

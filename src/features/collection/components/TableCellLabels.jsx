@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text } from 'react-native';
 import { usePalette } from '../../../shared/styles/usePalette';
-import { describeCell } from '../lib/describeCell';
+import { useCellDescriber } from '../hooks/useCellDescriber';
 
 const SYMBOL_SIZE_RATIO = 0.54;
 
@@ -24,6 +24,7 @@ export default function TableCellLabels({
   onOpenElement,
 }) {
   const { t } = useTranslation();
+  const describeCell = useCellDescriber();
   const palette = usePalette();
   const { cells, cellWidth: width, cellHeight: height } = layout;
   const fontStyle = showsAtomicNumbers
@@ -38,7 +39,7 @@ export default function TableCellLabels({
       <Text
         key={symbol}
         role="button"
-        aria-label={describeCell(t, element, isCollected)}
+        aria-label={describeCell(element, isCollected)}
         accessibilityHint={
           atomicNumber === todayAtomicNumber ? t('collection.todaysElement') : undefined
         }

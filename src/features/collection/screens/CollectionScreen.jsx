@@ -1,10 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { ELEMENT_COUNT } from '../../../content/catalog';
 import { getDailyContent } from '../../../content/schedule';
 import { useProgress } from '../../../progress/stores/progressContext';
 import CollectionCelebration from '../../../shared/components/CollectionCelebration';
+import Deferred from '../../../shared/components/Deferred';
 import MascotMessage from '../../../shared/components/MascotMessage';
 import CategoryList from '../components/CategoryList';
 import CollectionHeader from '../components/CollectionHeader';
@@ -15,7 +16,7 @@ import { useElementOpener } from '../hooks/useElementOpener';
 
 export default function CollectionScreen() {
   const { t } = useTranslation();
-  const collection = useProgress((state) => state.collection);
+  const collection = useDeferredValue(useProgress((state) => state.collection));
   const todayKey = useProgress((state) => state.todayKey);
   const [isZoomed, setIsZoomed] = useState(false);
   // The query is null while search is closed.
@@ -55,7 +56,9 @@ export default function CollectionScreen() {
       {query?.trim() ? (
         <SearchResults {...listProps} query={query} />
       ) : (
-        <CategoryList {...listProps} />
+        <Deferred>
+          <CategoryList {...listProps} />
+        </Deferred>
       )}
     </ScrollView>
   );

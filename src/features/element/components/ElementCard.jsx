@@ -4,6 +4,7 @@ import Hammer from 'lucide-static/icons/hammer.svg';
 import Lightbulb from 'lucide-static/icons/lightbulb.svg';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Deferred from '../../../shared/components/Deferred';
 import IconHeading from '../../../shared/components/IconHeading';
 import Typography from '../../../shared/components/Typography';
 import ElementFacts from './ElementFacts';
@@ -18,12 +19,14 @@ export default function ElementCard({ element, badge }) {
     <View className="gap-3">
       <ElementHero element={element} badge={badge} />
       <ElementFacts element={element} />
-      {Object.entries(SECTION_ICONS).map(([section, icon]) => (
-        <View key={section} className="mt-2 gap-1">
-          <IconHeading icon={icon} iconTone="accent" title={t(`card.${section}`)} />
-          <Typography>{t(`elements:${element.symbol}.${section}`)}</Typography>
-        </View>
-      ))}
+      <Deferred>
+        {Object.entries(SECTION_ICONS).map(([section, icon]) => (
+          <View key={section} className="mt-2 gap-1">
+            <IconHeading icon={icon} iconTone="accent" title={t(`card.${section}`)} />
+            <Typography>{t(`elements:${element.symbol}.${section}`)}</Typography>
+          </View>
+        ))}
+      </Deferred>
     </View>
   );
 }

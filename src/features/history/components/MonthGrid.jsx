@@ -5,7 +5,7 @@ import { getDailyElement } from '../../../content/schedule';
 import { findRecord } from '../../../progress/lib/recordIndex';
 import Typography from '../../../shared/components/Typography';
 import { useLocale } from '../../../shared/i18n/localeContext';
-import { getMonthKey } from '../../../shared/lib/dayKey';
+import { getDayOfMonth, getMonthKey } from '../../../shared/lib/dayKey';
 import { useServices } from '../../../shared/lib/servicesContext';
 import { MIN_TOUCH_SIZE, useContentWidth } from '../../../shared/styles/layout';
 import { getDayStatus } from '../lib/dayStatus';
@@ -60,7 +60,7 @@ export default function MonthGrid({ monthKey, recordIndex, firstDayKey, todayKey
           isNotation
           hasFixedSpace
         >
-          {Number(dayKey.slice(-2))}
+          {getDayOfMonth(dayKey)}
         </Typography>
       </Pressable>
     );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-static/icons/calendar-days.svg';
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
@@ -19,22 +19,42 @@ import DayGlyph from './DayGlyph';
 const MAX_GLYPH_SIZE = 38;
 const GLYPH_WIDTH_RATIO = 0.115;
 
+const WeekDay = memo(function WeekDay({ dayKey, status, isToday, glyphSize }) {
+  const { dateFormats } = useLocale();
+
+  return (
+    <View testID={`week-day-${status}`} className="items-center gap-1">
+      <Typography
+        variant="caption"
+        weight={isToday ? 'bold' : 'medium'}
+        tone={isToday ? 'accent' : 'muted'}
+        hasFixedSpace
+      >
+        {dateFormats.formatWeekdayInitial(dayKey)}
+      </Typography>
+
+      <DayGlyph status={status} element={getDailyElement(dayKey)} size={glyphSize} />
+    </View>
+  );
+});
+
 function WeekStrip({ todayKey }) {
   const { t } = useTranslation();
-  const { dateFormats } = useLocale();
   const navigation = useNavigation();
   const glyphSize = Math.min(MAX_GLYPH_SIZE, Math.floor(useContentWidth() * GLYPH_WIDTH_RATIO));
   const dayKeys = useMemo(
     () => listDayKeys(addDaysToKey(todayKey, 1 - DAYS_PER_WEEK), DAYS_PER_WEEK),
     [todayKey],
   );
-  const statuses = useProgress(
-    useShallow(({ recordIndex }) => {
-      const firstDayKey = findFirstDayKey(recordIndex);
-      return dayKeys.map((dayKey) =>
-        getDayStatus({ record: findRecord(recordIndex, dayKey), dayKey, firstDayKey, todayKey }),
-      );
-    }),
+  const statuses = useDeferredValue(
+    useProgress(
+      useShallow(({ recordIndex }) => {
+        const firstDayKey = findFirstDayKey(recordIndex);
+        return dayKeys.map((dayKey) =>
+          getDayStatus({ record: findRecord(recordIndex, dayKey), dayKey, firstDayKey, todayKey }),
+        );
+      }),
+    ),
   );
 
   return (
@@ -46,18 +66,13 @@ function WeekStrip({ todayKey }) {
       className="flex-row items-end justify-between active:opacity-60"
     >
       {dayKeys.map((dayKey, index) => (
-        <View key={dayKey} testID={`week-day-${statuses[index]}`} className="items-center gap-1">
-          <Typography
-            variant="caption"
-            weight={dayKey === todayKey ? 'bold' : 'medium'}
-            tone={dayKey === todayKey ? 'accent' : 'muted'}
-            hasFixedSpace
-          >
-            {dateFormats.formatWeekdayInitial(dayKey)}
-          </Typography>
-
-          <DayGlyph status={statuses[index]} element={getDailyElement(dayKey)} size={glyphSize} />
-        </View>
+        <WeekDay
+          key={dayKey}
+          dayKey={dayKey}
+          status={statuses[index]}
+          isToday={dayKey === todayKey}
+          glyphSize={glyphSize}
+        />
       ))}
       <View className="justify-center" style={{ height: glyphSize }}>
         <Icon source={CalendarDays} size={22} tone="muted" />

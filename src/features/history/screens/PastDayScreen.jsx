@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { getElement, getEquation } from '../../../content/catalog';
 import { MAX_TRIES } from '../../../progress/lib/dayRecord';
 import { useDayRecord } from '../../../progress/stores/progressContext';
+import Deferred from '../../../shared/components/Deferred';
 import StackLayout from '../../../shared/components/StackLayout';
 import Typography from '../../../shared/components/Typography';
 import { useLocale } from '../../../shared/i18n/localeContext';
@@ -77,12 +78,14 @@ export default function PastDayScreen({ route }) {
       }
     >
       <ElementCard element={element} />
-      <StepSection title={t('steps.quiz')}>
-        <PastQuiz record={record} element={element} />
-      </StepSection>
-      <StepSection title={t('steps.reaction')} testID="past-reaction">
-        <PastReaction record={record} />
-      </StepSection>
+      <Deferred>
+        <StepSection title={t('steps.quiz')}>
+          <PastQuiz record={record} element={element} />
+        </StepSection>
+        <StepSection title={t('steps.reaction')} testID="past-reaction">
+          <PastReaction record={record} />
+        </StepSection>
+      </Deferred>
     </StackLayout>
   );
 }

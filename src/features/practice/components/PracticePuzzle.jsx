@@ -1,7 +1,8 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import ActionButton from '../../../shared/components/ActionButton';
+import Deferred from '../../../shared/components/Deferred';
 import StackLayout from '../../../shared/components/StackLayout';
 import Typography from '../../../shared/components/Typography';
 import {
@@ -22,6 +23,7 @@ const MAX_STEPPER_COUNT_ABOVE_FOLD = 4;
 export default function PracticePuzzle({ equation, onNext }) {
   const { t } = useTranslation();
   const [coefficients, setCoefficients] = useState(() => createInitialCoefficients(equation));
+  const countedCoefficients = useDeferredValue(coefficients);
   const [missedCoefficients, setMissedCoefficients] = useState(null);
   const [outcome, setOutcome] = useState(null);
   const isTableBelowFold = useIsShortScreen() || coefficients.length > MAX_STEPPER_COUNT_ABOVE_FOLD;
@@ -71,7 +73,9 @@ export default function PracticePuzzle({ equation, onNext }) {
               {t('reaction.notBalanced')}
             </Typography>
           )}
-          {isTableBelowFold && <AtomCountChips equation={equation} coefficients={coefficients} />}
+          {isTableBelowFold && (
+            <AtomCountChips equation={equation} coefficients={countedCoefficients} />
+          )}
           <View className="flex-row flex-wrap gap-2">
             <ActionButton
               variant="secondary"
@@ -91,12 +95,14 @@ export default function PracticePuzzle({ equation, onNext }) {
       }
     >
       <EquationEditor equation={equation} coefficients={coefficients} onStep={stepCoefficient} />
-      <AtomCountTable
-        title={t('practice.atomCounts')}
-        equation={equation}
-        coefficients={coefficients}
-        showsArithmetic={missedCoefficients !== null}
-      />
+      <Deferred>
+        <AtomCountTable
+          title={t('practice.atomCounts')}
+          equation={equation}
+          coefficients={countedCoefficients}
+          showsArithmetic={missedCoefficients !== null}
+        />
+      </Deferred>
     </StackLayout>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { getElement, getQuiz } from '../../../content/catalog';
@@ -22,7 +22,8 @@ export default function QuizScreen({ navigation, route }) {
   const answerQuiz = useProgress((state) => state.answerQuiz);
   const { atomicNumber, quizChoice, quizCorrect } = useDayRecord(dayKey);
   const element = getElement(atomicNumber);
-  const isAnswered = quizChoice !== null;
+  // The options show the outcome first; the explanation follows in a later render.
+  const isAnswered = useDeferredValue(quizChoice !== null);
   const [wasAnsweredAtOpening] = useState(isAnswered);
 
   function describeOutcome(isCorrect) {

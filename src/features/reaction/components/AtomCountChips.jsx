@@ -1,11 +1,12 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Typography from '../../../shared/components/Typography';
 import { countAtoms } from '../../../shared/lib/equation';
 import { LEFT_TO_RIGHT } from '../../../shared/styles/layout';
 
 /** Repeats the atom count table in a footer, for when the table itself is scrolled out of view. */
-export default function AtomCountChips({ equation, coefficients }) {
+function AtomCountChips({ equation, coefficients }) {
   return (
     <View aria-hidden className="flex-row flex-wrap justify-center gap-1" style={LEFT_TO_RIGHT}>
       {countAtoms(equation, coefficients).map(({ symbol, left, right }) => (
@@ -30,3 +31,5 @@ export default function AtomCountChips({ equation, coefficients }) {
     </View>
   );
 }
+
+export default memo(AtomCountChips);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Panel from '../../../shared/components/Panel';
@@ -6,13 +7,7 @@ import { countAtoms, getSideTerms } from '../../../shared/lib/equation';
 import { LEFT_TO_RIGHT } from '../../../shared/styles/layout';
 import AtomCountRow from './AtomCountRow';
 
-export default function AtomCountTable({
-  title,
-  caption,
-  equation,
-  coefficients,
-  showsArithmetic = false,
-}) {
+function AtomCountTable({ title, caption, equation, coefficients, showsArithmetic = false }) {
   const { t } = useTranslation();
   const atomCounts = countAtoms(equation, coefficients);
   const sideTerms = getSideTerms(equation, coefficients);
@@ -53,3 +48,5 @@ export default function AtomCountTable({
     </Panel>
   );
 }
+
+export default memo(AtomCountTable);

@@ -5,6 +5,7 @@ import CoefficientSheet from './CoefficientSheet';
 import CoefficientStepper from './CoefficientStepper';
 import EquationPanel from './EquationPanel';
 import SideLabel from './SideLabel';
+import { CoefficientContext } from './StepperControl';
 
 /** `onStep(speciesIndex, delta)` must be memoized, so that only the changed stepper renders. */
 export default function EquationEditor({ equation, coefficients, onStep }) {
@@ -13,14 +14,14 @@ export default function EquationEditor({ equation, coefficients, onStep }) {
   const reactantCount = equation.reactants.length;
 
   const steppers = speciesList.map((species, index) => (
-    <CoefficientStepper
-      key={index}
-      species={species}
-      speciesIndex={index}
-      value={coefficients[index]}
-      onStep={onStep}
-      onOpenGrid={setGridSpeciesIndex}
-    />
+    <CoefficientContext key={index} value={coefficients[index]}>
+      <CoefficientStepper
+        species={species}
+        speciesIndex={index}
+        onStep={onStep}
+        onOpenGrid={setGridSpeciesIndex}
+      />
+    </CoefficientContext>
   ));
 
   return (

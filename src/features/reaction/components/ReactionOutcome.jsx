@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Deferred from '../../../shared/components/Deferred';
 import MascotMessage from '../../../shared/components/MascotMessage';
 import Typography from '../../../shared/components/Typography';
 import { findCommonFactor } from '../../../shared/lib/equation';
@@ -35,11 +36,13 @@ export default function ReactionOutcome({ title, equation, solution, mascotCateg
         fillLevel={3}
         mood={solution ? 'celebrating' : 'content'}
       />
-      <AtomCountTable
-        title={t('practice.atomCounts')}
-        equation={equation}
-        coefficients={equation.answer}
-      />
+      <Deferred>
+        <AtomCountTable
+          title={t('practice.atomCounts')}
+          equation={equation}
+          coefficients={equation.answer}
+        />
+      </Deferred>
     </View>
   );
 }

@@ -1,20 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { STEP_COUNT } from '../../../progress/lib/dayRecord';
-import { useProgress } from '../../../progress/stores/progressContext';
 import Mascot from '../../../shared/components/mascot/Mascot';
 import Typography from '../../../shared/components/Typography';
 import { LEFT_TO_RIGHT, useIsShortScreen } from '../../../shared/styles/layout';
 import Countdown from '../../result/components/Countdown';
 import { getMascotMessageKey, getMascotMood } from '../lib/mascotState';
 
-const SHORT_SCREEN_MASCOT_HEIGHT = 64;
+const MIN_MASCOT_HEIGHT = 64;
 
 /** Takes the free height of its column. It is positioned absolutely, so it never adds to it. */
 function FlexibleMascot(mascotProps) {
-  const [height, setHeight] = useState(0);
+  const [height, setHeight] = useState(MIN_MASCOT_HEIGHT);
 
   return (
     <View
@@ -22,23 +21,32 @@ function FlexibleMascot(mascotProps) {
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <View className="absolute inset-0 items-center">
-        {height > 0 && <Mascot height={height} {...mascotProps} />}
+        <Mascot height={height} {...mascotProps} />
       </View>
     </View>
   );
 }
 
-export default function MascotStage({ dayKey, category, finishedStepCount, streakStatus }) {
+export default function MascotStage({
+  dayKey,
+  category,
+  finishedStepCount,
+  streakStatus,
+  isCollectionEmpty,
+}) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
+  const isFocused = useDeferredValue(useIsFocused());
   const isShortScreen = useIsShortScreen();
-  const isCollectionEmpty = useProgress((state) => state.collection.length === 0);
+  // The flask fills when Today is back on screen, so that the learner sees it rise.
+  const [fillLevel, setFillLevel] = useState(finishedStepCount);
+  if (isFocused && fillLevel !== finishedStepCount) setFillLevel(finishedStepCount);
 
   const mascotProps = {
     category,
-    fillLevel: finishedStepCount,
+    fillLevel,
     mood: getMascotMood({ finishedStepCount, streakStatus }),
-    isAnimated: isFocused,
+    isAnimated: true,
+    isPaused: !isFocused,
   };
   // While the streak is at risk, the revival banner replaces the message.
   const message = streakStatus !== 'atRisk' && (
@@ -54,7 +62,7 @@ export default function MascotStage({ dayKey, category, finishedStepCount, strea
   if (isShortScreen) {
     return (
       <View className="grow flex-row items-center justify-center gap-2">
-        <Mascot height={SHORT_SCREEN_MASCOT_HEIGHT} {...mascotProps} />
+        <Mascot height={MIN_MASCOT_HEIGHT} {...mascotProps} />
         {message}
       </View>
     );

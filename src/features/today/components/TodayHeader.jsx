@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ELEMENT_COUNT } from '../../../content/catalog';
 import { getDisplayedStreak } from '../../../progress/lib/streak';
-import { useProgress } from '../../../progress/stores/progressContext';
 import Icon from '../../../shared/components/Icon';
 import Typography from '../../../shared/components/Typography';
 import { useLocale } from '../../../shared/i18n/localeContext';
@@ -40,11 +39,10 @@ function CounterChip({ label, text, icon, isWarning = false, onPress }) {
   );
 }
 
-function TodayHeader({ todayKey, streak, isAtRisk }) {
+function TodayHeader({ todayKey, streak, isAtRisk, collectedCount }) {
   const { t } = useTranslation();
   const { dateFormats } = useLocale();
   const navigation = useNavigation();
-  const collectedCount = useProgress((state) => state.collection.length);
   const longDate = dateFormats.formatHeadingDate(todayKey);
   const fitsLongDate = !useIsShortScreen() && longDate.length <= MAX_LONG_DATE_LENGTH;
   const streakDayCount = getDisplayedStreak(streak, todayKey);

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Ellipse, Path, Rect } from 'react-native-svg';
 import { CATEGORY_COLORS } from '../../styles/categoryColors';
 import { LEFT_TO_RIGHT } from '../../styles/layout';
@@ -20,9 +20,12 @@ function Mascot({
   category = 'nonmetal',
   mood = 'content',
   isAnimated = false,
+  isPaused = false,
 }) {
   const palette = usePalette();
-  const isMoving = !useReducedMotion() && isAnimated;
+  const isMoving = !useReducedMotion() && isAnimated && !isPaused;
+  // A plain view mounts faster than an animated one.
+  const Layer = isAnimated ? Animated.View : View;
   const scale = height / VIEW_BOX_HEIGHT;
   const width = VIEW_BOX_WIDTH * scale;
 
@@ -38,14 +41,16 @@ function Mascot({
         fillLevel={fillLevel}
         color={CATEGORY_COLORS[category]}
         isMoving={isMoving}
+        Layer={Layer}
       />
-      <MascotFace width={width} height={height} mood={mood} isMoving={isMoving} />
+      <MascotFace width={width} height={height} mood={mood} isMoving={isMoving} Layer={Layer} />
       {mood !== 'worried' && (
         <MascotBubbles
           scale={scale}
           color={CATEGORY_COLORS[category]}
           hasConfetti={mood === 'celebrating'}
           isMoving={isMoving}
+          Layer={Layer}
         />
       )}
     </View>

@@ -1,4 +1,3 @@
-import Animated from 'react-native-reanimated';
 import { CATEGORY_COLORS } from '../../styles/categoryColors';
 import { createCircleStyle } from './geometry';
 
@@ -31,11 +30,11 @@ function createRiseAnimation(scale, index) {
   };
 }
 
-export default function MascotBubbles({ scale, color, hasConfetti, isMoving }) {
+export default function MascotBubbles({ scale, color, hasConfetti, isMoving, Layer }) {
   const circles = hasConfetti ? [...BUBBLES, ...CONFETTI] : BUBBLES;
 
   return circles.map((circle, index) => (
-    <Animated.View
+    <Layer
       key={index}
       style={[
         createCircleStyle(circle, scale),

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import Animated from 'react-native-reanimated';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 import { MASCOT_COLORS, VIEW_BOX } from './geometry';
 
@@ -27,7 +26,7 @@ const BLINK_ANIMATION = {
   animationIterationCount: 'infinite',
 };
 
-export default function MascotFace({ width, height, mood, isMoving }) {
+export default function MascotFace({ width, height, mood, isMoving, Layer }) {
   const isCelebrating = mood === 'celebrating';
   const isWorried = mood === 'worried';
 
@@ -42,7 +41,7 @@ export default function MascotFace({ width, height, mood, isMoving }) {
         </G>
       </Svg>
       {!isCelebrating && (
-        <Animated.View style={[StyleSheet.absoluteFill, isMoving && BLINK_ANIMATION]}>
+        <Layer style={[StyleSheet.absoluteFill, isMoving && BLINK_ANIMATION]}>
           <Svg width={width} height={height} viewBox={VIEW_BOX}>
             {EYE_X_POSITIONS.map((x) => (
               <G key={x}>
@@ -52,7 +51,7 @@ export default function MascotFace({ width, height, mood, isMoving }) {
               </G>
             ))}
           </Svg>
-        </Animated.View>
+        </Layer>
       )}
     </>
   );

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { BULB, createCircleStyle, MASCOT_COLORS } from './geometry';
 
@@ -9,12 +8,11 @@ const WAVE_WIDTH = 160;
 const WAVE_HEIGHT = 128;
 const WAVE_PATH = 'M0 6q20-10 40 0t40 0t40 0t40 0V128H0z';
 const WAVE_TRAVEL = WAVE_WIDTH - 2 * BULB.radius;
+const LEVEL_TRANSITION = { transitionProperty: 'transform', transitionDuration: 300 };
 
-export default function MascotLiquid({ scale, fillLevel, color, isMoving }) {
+export default function MascotLiquid({ scale, fillLevel, color, isMoving, Layer }) {
   const levelStyle = {
     transform: [{ translateY: SURFACE_OFFSETS[fillLevel] * scale }],
-    transitionProperty: 'transform',
-    transitionDuration: isMoving ? 300 : 0,
   };
   const waveAnimation = {
     animationName: {
@@ -29,8 +27,8 @@ export default function MascotLiquid({ scale, fillLevel, color, isMoving }) {
 
   return (
     <View style={{ ...createCircleStyle(BULB, scale), overflow: 'hidden' }}>
-      <Animated.View style={levelStyle}>
-        <Animated.View style={[{ width: WAVE_WIDTH * scale }, isMoving && waveAnimation]}>
+      <Layer style={[levelStyle, isMoving && LEVEL_TRANSITION]}>
+        <Layer style={[{ width: WAVE_WIDTH * scale }, isMoving && waveAnimation]}>
           <Svg
             width={WAVE_WIDTH * scale}
             height={WAVE_HEIGHT * scale}
@@ -41,8 +39,8 @@ export default function MascotLiquid({ scale, fillLevel, color, isMoving }) {
             <Circle cx={44} cy={68} r={3.5} fill={MASCOT_COLORS.shine} fillOpacity={0.5} />
             <Circle cx={104} cy={104} r={3} fill={MASCOT_COLORS.shine} fillOpacity={0.5} />
           </Svg>
-        </Animated.View>
-      </Animated.View>
+        </Layer>
+      </Layer>
     </View>
   );
 }

@@ -1,0 +1,10 @@
+import { useDeferredValue } from 'react';
+
+/**
+ * Mounts `children` in an interruptible render after the first one, so that content below the fold
+ * does not delay the response to a tap.
+ */
+export default function Deferred({ children }) {
+  const isReady = useDeferredValue(true, false);
+  return isReady ? children : null;
+}

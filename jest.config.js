@@ -17,7 +17,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/tests'],
-    testPathIgnorePatterns: platform === 'ios' ? [...DATA_TESTS, '\\.android\\.test'] : DATA_TESTS,
+    testPathIgnorePatterns: [...DATA_TESTS, `\\.${platform === 'ios' ? 'android' : 'ios'}\\.test`],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',

@@ -42,7 +42,7 @@ export function createDevServices(options) {
   if (scenario) {
     const entries = createScenarioEntries(scenario, getDayKey(clock.getNow()));
     // AsyncStorage runs calls in order, so the app's first read follows this write.
-    if ('persist' in options)
+    if (options.persist !== undefined)
       entries.forEach(([key, value]) => services.storage.setItem(key, value));
     else services.storage = createMemoryStorage(entries);
   }

@@ -1,6 +1,8 @@
 const { enlargeText } = require('../scripts/lib/enlargeText');
-const { openState, PREVIEW_STATES } = require('../scripts/lib/previewStates');
-const { expect, listOverflowingTexts, test } = require('./fixtures');
+const { openState } = require('../scripts/lib/previewActions');
+const { PREVIEW_STATES } = require('../scripts/lib/previewStates');
+const { expect, test } = require('./fixtures');
+const { listOverflowingTexts } = require('./pageActions');
 
 const LARGE_TEXT_STATES = [
   'today-done',
@@ -27,12 +29,12 @@ test.use({ viewport: { width: 320, height: 568 } });
 
 for (const stateName of LARGE_TEXT_STATES) {
   test(`${stateName} stays usable at 200% text size`, async ({ page, baseURL }) => {
+    await enlargeText(page);
+
     await openState(page, baseURL, PREVIEW_STATES[stateName]);
     const scope = stateName === 'settings-reset' ? page.getByRole('dialog') : page;
     const buttons = scope.getByRole('button', { disabled: false });
     await buttons.first().waitFor();
-
-    await enlargeText(page);
 
     // A trial click scrolls to the button and fails if anything covers it.
     for (const button of await buttons.all()) await button.click({ trial: true });

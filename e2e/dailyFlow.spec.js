@@ -1,20 +1,21 @@
-const { listStepperTaps } = require('../scripts/lib/previewStates');
+const { listStepperTaps, tapTestIds } = require('../scripts/lib/previewActions');
 const equations = require('../src/content/equations.json');
-const { expect, openReaction, playDay, shareResult, tapAll, test } = require('./fixtures');
+const { expect, test } = require('./fixtures');
+const { openReaction, playDay, shareResult } = require('./pageActions');
 
 test('a whole day can be played, with a reload in mid-puzzle', async ({ page }) => {
   await page.goto('/?date=2027-01-10');
   await openReaction(page);
-  await tapAll(page, [
+  await tapTestIds(page, [
     ...listStepperTaps([1, 2, 2, 2]),
     'check-reaction',
     'coefficient-increment-1',
   ]);
 
   await page.reload();
-  await tapAll(page, ['step-reaction']);
+  await tapTestIds(page, ['step-reaction']);
   await expect(page.getByTestId(/^coefficient-value-/)).toHaveText(['1', '3', '2', '2']);
-  await tapAll(page, ['coefficient-increment-3', 'check-reaction', 'next-result']);
+  await tapTestIds(page, ['coefficient-increment-3', 'check-reaction', 'next-result']);
 
   expect(await shareResult(page)).toBe('Day 740 · Fe · Quiz ✓ · Reaction 2/3 · Streak 1');
 });
@@ -36,7 +37,7 @@ test('choosing a number closes the grid', async ({ page }) => {
   await page.goto('/?date=2027-01-10');
   await openReaction(page);
 
-  await tapAll(page, ['coefficient-value-0', 'coefficient-option-12']);
+  await tapTestIds(page, ['coefficient-value-0', 'coefficient-option-12']);
 
   await expect(page.getByText('Choose a coefficient')).toBeHidden();
   await expect(page.getByRole('slider').first()).toHaveAttribute('aria-valuenow', '12');

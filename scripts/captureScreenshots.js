@@ -3,7 +3,8 @@ const { parseArgs } = require('node:util');
 const { chromium } = require('@playwright/test');
 const chromiumOptions = require('./lib/chromiumOptions');
 const { enlargeText } = require('./lib/enlargeText');
-const { openState, PREVIEW_STATES } = require('./lib/previewStates');
+const { openState } = require('./lib/previewActions');
+const { PREVIEW_STATES } = require('./lib/previewStates');
 const { startAdServer, startPreviewServer } = require('./lib/servers');
 
 const ANIMATION_TIME_MS = 1000;
@@ -35,12 +36,13 @@ async function captureVariant(browser, baseUrl, variantName, stateNames) {
   const page = await browser.newPage({ viewport, colorScheme, deviceScaleFactor: 2 });
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  if (hasLargeText) await enlargeText(page);
 
   for (const stateName of stateNames) {
     await openState(page, baseUrl, PREVIEW_STATES[stateName], options.language);
-    if (hasLargeText) await enlargeText(page);
     await page.waitForTimeout(ANIMATION_TIME_MS);
     await page.screenshot({
+      animations: 'disabled',
       path: path.join(options.output, options.language, variantName, `${stateName}.png`),
     });
   }

@@ -8,6 +8,7 @@ import ChoiceField from './ChoiceField';
 
 const CHOICES = {
   scenario: SCENARIO_NAMES,
+  persist: ['true'],
   permission: ['undetermined', 'granted', 'denied'],
   ad: FAKE_AD_OUTCOMES,
   time: ['09:41', '23:59'],

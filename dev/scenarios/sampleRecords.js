@@ -13,7 +13,7 @@ export function createRevivedRecord(dayKey) {
   return rules.reviveDay(rules.createDayRecord(dayKey));
 }
 
-export function createAnsweredRecord(dayKey, { isQuizCorrect = true, missCount = 0 } = {}) {
+export function createAnsweredRecord(dayKey, { isQuizCorrect = true, wrongCheckCount = 0 } = {}) {
   const openedRecord = createOpenedRecord(dayKey);
   const quiz = getQuiz(openedRecord.atomicNumber);
   const equation = getEquation(openedRecord.equationIndex);
@@ -22,7 +22,7 @@ export function createAnsweredRecord(dayKey, { isQuizCorrect = true, missCount =
   let record = rules.answerQuiz(openedRecord, quiz, choice);
   const [firstCoefficient, ...otherCoefficients] = equation.answer;
   const wrongValues = [1, 2, 3, 4].filter((value) => value !== firstCoefficient);
-  for (const value of wrongValues.slice(0, missCount)) {
+  for (const value of wrongValues.slice(0, wrongCheckCount)) {
     record = rules.checkReaction(
       { ...record, coefficients: [value, ...otherCoefficients] },
       equation,
@@ -31,7 +31,7 @@ export function createAnsweredRecord(dayKey, { isQuizCorrect = true, missCount =
   return record;
 }
 
-/** With a `missCount` of 3 the reaction is failed; otherwise the try after the misses solves it. */
+/** With a `wrongCheckCount` of 3 the reaction is failed; otherwise the try after the wrong checks solves it. */
 export function createCompletedRecord(dayKey, options) {
   let record = createAnsweredRecord(dayKey, options);
   if (record.reactionState === 'inProgress') {

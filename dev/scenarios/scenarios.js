@@ -7,7 +7,7 @@ import {
   createStorageEntries,
 } from './sampleRecords';
 
-const MISS_COUNT_CYCLE = [0, 1, 0, 0, 2, 1, 0, 3, 0, 1, 0];
+const WRONG_CHECK_COUNTS = [0, 1, 0, 0, 2, 1, 0, 3, 0, 1, 0];
 
 /** Returns `dayCount` completed days with mixed outcomes, ending `endOffset` days from today. */
 function createRun(todayKey, dayCount, endOffset = -1) {
@@ -15,7 +15,7 @@ function createRun(todayKey, dayCount, endOffset = -1) {
   return listDayKeys(startDayKey, dayCount).map((dayKey, index) =>
     createCompletedRecord(dayKey, {
       isQuizCorrect: index % 5 !== 3,
-      missCount: MISS_COUNT_CYCLE[index % MISS_COUNT_CYCLE.length],
+      wrongCheckCount: WRONG_CHECK_COUNTS[index % WRONG_CHECK_COUNTS.length],
     }),
   );
 }
@@ -42,12 +42,15 @@ const SCENARIOS = {
   'card-ready': createMixedHistory,
   'quiz-ready': withMixedHistory(createOpenedRecord),
   'reaction-ready': withMixedHistory(createAnsweredRecord),
-  'reaction-hint': withMixedHistory(createAnsweredRecord, { missCount: 1 }),
+  'reaction-hint': withMixedHistory(createAnsweredRecord, { wrongCheckCount: 1 }),
   'first-reaction': (todayKey) => [createAnsweredRecord(todayKey)],
-  completed: withMixedHistory(createCompletedRecord, { missCount: 1 }),
+  completed: withMixedHistory(createCompletedRecord, { wrongCheckCount: 1 }),
   'quiz-wrong': withMixedHistory(createCompletedRecord, { isQuizCorrect: false }),
-  'reaction-failed': withMixedHistory(createCompletedRecord, { missCount: 3 }),
-  'both-wrong': withMixedHistory(createCompletedRecord, { isQuizCorrect: false, missCount: 3 }),
+  'reaction-failed': withMixedHistory(createCompletedRecord, { wrongCheckCount: 3 }),
+  'both-wrong': withMixedHistory(createCompletedRecord, {
+    isQuizCorrect: false,
+    wrongCheckCount: 3,
+  }),
   'new-best-streak': (todayKey) => createRun(todayKey, 7, 0),
   'five-day-streak': (todayKey) => createRun(todayKey, 5),
   revivable: (todayKey) => createRun(todayKey, 5, -2),

@@ -1,24 +1,27 @@
-/**
- * Imitates a 200% system text size, which browsers lack, by scaling font sizes and line heights.
- * Text that limits its scale on a phone is limited here in the same way.
- */
-function enlargeText(page) {
-  return page.evaluate(() => {
-    const MAX_SCALE = 2;
-    const FIXED_SPACE_SCALE = 1.2;
-    const elements = document.querySelectorAll(
-      '[dir="auto"]:not([data-testid^="table-cell"], [data-testid="unscaled-symbol"])',
-    );
-    const measurements = [...elements].map((element) => {
+/** Runs in the page. Scales each text as it mounts, with the limits that apply on a phone. */
+function observeAndScaleTexts() {
+  const MAX_SCALE = 2;
+  const FIXED_SPACE_SCALE = 1.2;
+  const FIXED_SPACE_SELECTOR = '[data-testid="fixed-space-text"], input';
+  const UNSCALED_SELECTOR =
+    '[data-scaled], [data-testid^="table-cell"], [data-testid="unscaled-symbol"]';
+
+  function scaleNewTexts() {
+    for (const element of document.querySelectorAll(`[dir="auto"]:not(${UNSCALED_SELECTOR})`)) {
       const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
-    });
-    for (const { element, fontSize, lineHeight } of measurements) {
-      const scale = element.dataset.testid === 'fixed-space-text' ? FIXED_SPACE_SCALE : MAX_SCALE;
-      element.style.fontSize = `${fontSize * scale}px`;
-      element.style.lineHeight = `${lineHeight * scale}px`;
+      const scale = element.matches(FIXED_SPACE_SELECTOR) ? FIXED_SPACE_SCALE : MAX_SCALE;
+      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+      element.dataset.scaled = 'true';
     }
-  });
+  }
+
+  new MutationObserver(scaleNewTexts).observe(document, { subtree: true, childList: true });
+}
+
+/** Imitates a 200% system text size, which browsers lack, from the page's next load. */
+function enlargeText(page) {
+  return page.addInitScript(observeAndScaleTexts);
 }
 
 module.exports = { enlargeText };

@@ -1,5 +1,6 @@
 const equations = require('../../src/content/equations.json');
 const quizzes = require('../../src/content/quizzes.json');
+const { getDateOption, listStepperTaps } = require('./previewActions');
 
 // Day 740: iron, and Fe₂O₃ + 3 CO → 2 Fe + 3 CO₂.
 const DEFAULT_DATE = '2027-01-10';
@@ -13,20 +14,14 @@ function countFormulaCharacters({ reactants, products }) {
 const [longestEquation] = equations
   .filter((equation) => equation.answer.length === 6)
   .sort((first, second) => countFormulaCharacters(second) - countFormulaCharacters(first));
-const LONGEST_EQUATION_DATE = new Date(Date.UTC(2025, 0, 1 + longestEquation.index))
-  .toISOString()
-  .slice(0, 10);
+const LONGEST_EQUATION_DATE = getDateOption(longestEquation.index);
 
-/** Returns the taps that raise untouched steppers to `coefficients`. */
-function listStepperTaps(coefficients) {
-  return coefficients.flatMap((value, index) =>
-    new Array(value - 1).fill(`coefficient-increment-${index}`),
-  );
-}
-
-/** `taps` are the test ids to press after launch; `options` are more query parameters. */
-function createState(scenario, taps = [], { searchText, ...options } = {}) {
-  return { query: { scenario, date: DEFAULT_DATE, ...options }, taps, searchText };
+/**
+ * `taps` are the test ids to press after launch, and `targetTestId` is then awaited and scrolled
+ * to. The other options are query parameters.
+ */
+function createState(scenario, taps = [], { searchText, targetTestId, ...options } = {}) {
+  return { query: { scenario, date: DEFAULT_DATE, ...options }, taps, searchText, targetTestId };
 }
 
 const levelOneEquations = equations.filter((equation) => equation.difficulty === 1);
@@ -41,12 +36,18 @@ const PREVIEW_STATES = {
   'today-streak-lost': createState('streak-lost'),
   'revival-offer': createState('revivable'),
   'revival-loading': createState('revivable', ['start-revival'], { ad: 'timeout' }),
-  'revival-playing': createState('vast-ad', ['start-revival', 'ad-time-left']),
-  'revival-restored': createState('revivable', ['start-revival', 'mascot-content']),
-  'revival-skipped': createState('revivable', ['start-revival', 'revival-error'], {
+  'revival-playing': createState('vast-ad', ['start-revival'], { targetTestId: 'ad-time-left' }),
+  'revival-restored': createState('revivable', ['start-revival'], {
+    targetTestId: 'mascot-content',
+  }),
+  'revival-skipped': createState('revivable', ['start-revival'], {
+    targetTestId: 'revival-error',
     ad: 'skipped',
   }),
-  'revival-failed': createState('revivable', ['start-revival', 'revival-error'], { ad: 'failed' }),
+  'revival-failed': createState('revivable', ['start-revival'], {
+    targetTestId: 'revival-error',
+    ad: 'failed',
+  }),
   'revival-offline': createState('revivable', ['start-revival'], { ad: 'offline' }),
   'card-new': createState('fresh', ['step-card']),
   'card-owned': createState('full-collection', ['step-card']),
@@ -100,11 +101,9 @@ const PREVIEW_STATES = {
   'history-current-month': createState('card-ready', ['week-strip']),
   'history-past-month': createState('completed', ['week-strip', 'previous-month']),
   'history-past-day': createState('completed', ['week-strip', 'calendar-day-2027-01-03']),
-  'history-past-quiz': createState('completed', [
-    'week-strip',
-    'calendar-day-2027-01-03',
-    'past-reaction',
-  ]),
+  'history-past-quiz': createState('completed', ['week-strip', 'calendar-day-2027-01-03'], {
+    targetTestId: 'past-reaction',
+  }),
   'guide-first-step': createState('fresh', ['tab-Settings', 'open-guide']),
   'guide-last-step': createState('fresh', [
     'tab-Settings',
@@ -135,11 +134,4 @@ const PREVIEW_STATES = {
   'app-error': createState('render-error', ['week-strip']),
 };
 
-async function openState(page, baseUrl, { query, taps, searchText }, language = 'en-US') {
-  await page.goto(`${baseUrl}/?${new URLSearchParams({ ...query, language })}`);
-  await page.getByTestId('step-card').waitFor();
-  for (const testId of taps) await page.getByTestId(testId).click();
-  if (searchText) await page.getByRole('searchbox').fill(searchText);
-}
-
-module.exports = { PREVIEW_STATES, listStepperTaps, openState };
+module.exports = { PREVIEW_STATES };

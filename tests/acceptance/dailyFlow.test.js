@@ -86,19 +86,26 @@ test('check 6: checking the same wrong set again uses no try', async () => {
   expect(screen.getByText('2 tries left')).toBeOnTheScreen();
 });
 
-test('check 7: three distinct wrong checks reveal the answer and complete the day', async () => {
-  await openReaction();
+describe('check 7: three distinct wrong checks', () => {
+  beforeEach(async () => {
+    await openReaction();
+    await checkCoefficients([1, 1, 2, 1]);
+    await checkCoefficients([1, 2, 2, 1]);
+    await checkCoefficients([1, 2, 2, 2]);
+  });
 
-  await checkCoefficients([1, 1, 2, 1]);
-  await checkCoefficients([1, 2, 2, 1]);
-  await checkCoefficients([1, 2, 2, 2]);
+  test('reveal the answer and the explanation', () => {
+    expect(screen.getByText('No tries left. Here is the answer.')).toBeOnTheScreen();
+    expect(screen.getByText('Fe₂O₃ + 3 CO')).toBeOnTheScreen();
+    expect(screen.getByText('→ 2 Fe + 3 CO₂')).toBeOnTheScreen();
+    expect(screen.getByText(/^In a blast furnace/)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('No tries left. Here is the answer.')).toBeOnTheScreen();
-  expect(screen.getByText('Fe₂O₃ + 3 CO')).toBeOnTheScreen();
-  expect(screen.getByText('→ 2 Fe + 3 CO₂')).toBeOnTheScreen();
-  expect(screen.getByText(/^In a blast furnace/)).toBeOnTheScreen();
-  await pressButton('See result');
-  expect(screen.getByText('Day 740 complete')).toBeOnTheScreen();
+  test('complete the day', async () => {
+    await pressButton('See result');
+
+    expect(screen.getByText('Day 740 complete')).toBeOnTheScreen();
+  });
 });
 
 test('check 8: a relaunch restores the steppers and the tries', async () => {

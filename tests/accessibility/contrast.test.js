@@ -11,7 +11,7 @@ const NEUTRAL_SURFACES = [
 ];
 const SURFACES_BY_TONE = {
   foreground: [...NEUTRAL_SURFACES, 'success-subtle', 'danger-subtle'],
-  muted: NEUTRAL_SURFACES,
+  muted: [...NEUTRAL_SURFACES, 'success-subtle'],
   accent: NEUTRAL_SURFACES,
   success: ['surface', 'success-subtle'],
   danger: ['surface', 'danger-subtle', 'warning-subtle'],

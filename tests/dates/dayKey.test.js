@@ -19,6 +19,14 @@ test('the day count is negative when the end is before the start', () => {
   expect(countDaysBetween('2027-01-02', '2026-12-31')).toBe(-2);
 });
 
+test('day 740 has equation 54', () => {
+  expect(getDailyContent('2027-01-10')).toEqual({
+    dayNumber: 740,
+    atomicNumber: 26,
+    equationIndex: 54,
+  });
+});
+
 test('a date before the epoch has the content of day 1', () => {
   expect(getDailyContent('2020-05-05')).toEqual(getDailyContent('2025-01-01'));
 });

@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
-import { getDailyContent } from '../../src/content/schedule';
 
 const DAY_KEY_SOURCE = fs.readFileSync(require.resolve('../../src/shared/lib/dayKey'), 'utf8');
 
@@ -28,14 +27,6 @@ test.each(['Pacific/Kiritimati', 'Asia/Kathmandu', 'UTC', 'Pacific/Pago_Pago'])(
     expect(dayNumbers).toEqual([740, 740]);
   },
 );
-
-test('day 740 has equation 54', () => {
-  expect(getDailyContent('2027-01-10')).toEqual({
-    dayNumber: 740,
-    atomicNumber: 26,
-    equationIndex: 54,
-  });
-});
 
 test('the day number advances at the end of the 23-hour day in New York', () => {
   const dayNumbers = evaluateWithEnvironment(

@@ -10,10 +10,10 @@ import { swipeHorizontally } from '../support/swipe';
 import { getButton, pressButton } from '../support/userActions';
 
 const RECORDS = [
-  createCompletedRecord('2026-12-30', { missCount: 3 }),
-  createCompletedRecord('2027-01-04', { isQuizCorrect: false, missCount: 1 }),
+  createCompletedRecord('2026-12-30', { wrongCheckCount: 3 }),
+  createCompletedRecord('2027-01-04', { isQuizCorrect: false, wrongCheckCount: 1 }),
   createRevivedRecord('2027-01-05'),
-  createCompletedRecord('2027-01-06', { missCount: 1 }),
+  createCompletedRecord('2027-01-06', { wrongCheckCount: 1 }),
   createOpenedRecord('2027-01-07'),
   createAnsweredRecord('2027-01-08'),
 ];

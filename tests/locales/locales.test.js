@@ -98,11 +98,11 @@ describe.each(LANGUAGES)('%s', (language) => {
 
   test('writes each text in its own script', () => {
     const ownLetter = new RegExp(`(?=\\p{L})[${getScriptClass(language)}]`, 'u');
-    const worded = entries.filter(({ english }) =>
+    const translatableEntries = entries.filter(({ english }) =>
       /[a-z]{3}/.test(english.replace(PLACEHOLDER, '')),
     );
 
-    expect(worded.filter(({ text }) => !ownLetter.test(text))).toEqual([]);
+    expect(translatableEntries.filter(({ text }) => !ownLetter.test(text))).toEqual([]);
   });
 
   test('has no letter outside its own script and Latin', () => {
@@ -126,8 +126,8 @@ describe.each(LANGUAGES)('%s', (language) => {
 
     const shortPhrases = phrases.filter(({ english }, index) => {
       // The ratio of a short phrase varies more than that of a sentence.
-      const minShare = countWords(english) >= SENTENCE_WORD_COUNT ? 0.55 : 0.35;
-      return ratios[index] < minShare * medianRatio;
+      const minRatio = countWords(english) >= SENTENCE_WORD_COUNT ? 0.55 : 0.35;
+      return ratios[index] < minRatio * medianRatio;
     });
 
     expect(shortPhrases).toEqual([]);

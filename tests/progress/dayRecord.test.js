@@ -16,7 +16,7 @@ import { isBalanced } from '../../src/shared/lib/equation';
 const WATER_DAY_KEY = '2025-01-01';
 const WATER_EQUATION = getEquation(0);
 
-function checkEach(coefficientSets) {
+function checkCoefficientSets(coefficientSets) {
   return coefficientSets.reduce(
     (record, coefficients) => checkReaction({ ...record, coefficients }, WATER_EQUATION),
     createAnsweredRecord(WATER_DAY_KEY, { isQuizCorrect: false }),
@@ -39,7 +39,7 @@ test('a finished reaction cannot be edited', () => {
 
 test('returning to an earlier wrong set uses a try', () => {
   expect(
-    checkEach([
+    checkCoefficientSets([
       [1, 1, 1],
       [1, 1, 2],
       [1, 1, 1],
@@ -49,7 +49,7 @@ test('returning to an earlier wrong set uses a try', () => {
 
 test('the third try can still solve the reaction', () => {
   expect(
-    checkEach([
+    checkCoefficientSets([
       [1, 1, 1],
       [1, 1, 2],
       [2, 1, 2],
@@ -58,7 +58,7 @@ test('the third try can still solve the reaction', () => {
 });
 
 test('a multiple of the answer is stored in lowest terms', () => {
-  expect(checkEach([[6, 3, 6]]).coefficients).toEqual([2, 1, 2]);
+  expect(checkCoefficientSets([[6, 3, 6]]).coefficients).toEqual([2, 1, 2]);
 });
 
 test('zero coefficients do not count as balanced', () => {
@@ -66,7 +66,7 @@ test('zero coefficients do not count as balanced', () => {
 });
 
 test('a wrong quiz answer and a failed reaction still complete the day', () => {
-  const failedRecord = checkEach([
+  const failedRecord = checkCoefficientSets([
     [1, 1, 1],
     [1, 1, 2],
     [1, 1, 3],

@@ -14,7 +14,7 @@ test('completed and revived days open as a streak', () => {
   expect(getButton('Streak: 2 days')).toBeOnTheScreen();
 });
 
-test('the collection opens whole', () => {
+test('the collection has all four stored elements', () => {
   expect(screen.getByText('4 / 118')).toBeOnTheScreen();
 });
 

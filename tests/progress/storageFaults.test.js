@@ -3,6 +3,7 @@ import {
   createCompletedRecord,
   createOpenedRecord,
 } from '../../dev/scenarios/sampleRecords';
+import { delayMethod } from '../support/delayMethod';
 import { createCompletedRun, readStoredData, TODAY_KEY } from '../support/records';
 import { createDevice } from './createDevice';
 
@@ -13,15 +14,6 @@ async function launchDevice(records, { failsReads = false } = {}) {
   device.storage.failsReads = failsReads;
   await device.launchStore();
   return device;
-}
-
-/** Delays each call of `storage[methodName]` by one second. */
-function delayMethod(storage, methodName) {
-  const method = storage[methodName];
-  storage[methodName] = async (...parameters) => {
-    await new Promise((resolve) => setTimeout(resolve, 1000));
-    return method(...parameters);
-  };
 }
 
 test('after a failed write, the next change writes every unsaved key in order', async () => {
@@ -78,12 +70,12 @@ describe('after a failed read at launch', () => {
   });
 
   test.each([
-    ['more', createCompletedRecord, 1],
-    ['as many', createAnsweredRecord, 1],
-    ['fewer', createOpenedRecord, 3],
+    ['more', 1, createCompletedRecord],
+    ['as many', 1, createAnsweredRecord],
+    ['fewer', 3, createOpenedRecord],
   ])(
-    'a stored record with %s finished steps leaves the right quiz choice',
-    async (_name, createRecord, expectedChoice) => {
+    'a stored record with %s finished steps gives quizChoice %i',
+    async (_name, expectedChoice, createRecord) => {
       const record = await answerQuizAfterRecovery(createRecord(TODAY_KEY));
 
       expect(record.quizChoice).toBe(expectedChoice);

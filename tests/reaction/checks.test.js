@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createAnsweredRecord } from '../../dev/scenarios/sampleRecords';
-import { advanceTime, relaunchApp } from '../support/launchApp';
+import { advanceTime, launchApp, relaunchApp } from '../support/launchApp';
 import { createCompletedRun, readStoredData, TODAY_ANSWER, TODAY_KEY } from '../support/records';
 import {
   checkCoefficients,
@@ -77,6 +77,16 @@ test('the second tap of a double tap on the last Check does not skip the explana
   await pressButton('See result');
 
   expect(screen.getByText('Balanced!')).toBeOnTheScreen();
+});
+
+test('the second tap of a double tap on "Next: Reaction" uses no try', async () => {
+  await launchApp({ records: [createAnsweredRecord(TODAY_KEY)] });
+  await pressButton(/^Quiz/);
+
+  fireEvent.press(getButton('Next: Reaction'));
+  await pressButton('Check');
+
+  expect(screen.getByText('3 tries left')).toBeOnTheScreen();
 });
 
 test('a multiple of the answer is shown in lowest terms, with the divisor', async () => {

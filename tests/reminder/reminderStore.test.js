@@ -2,6 +2,7 @@ import { createFakeNotifier } from '../../dev/fakes/createFakeNotifier';
 import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
 import { createReminderStore } from '../../src/features/reminder/stores/createReminderStore';
 import { serializeValue } from '../../src/progress/storage/storedValue';
+import { delayMethod } from '../support/delayMethod';
 import { readStoredData } from '../support/records';
 import { listScheduledTimes } from './listScheduledTimes';
 
@@ -23,8 +24,13 @@ async function loadReminder({ storedText, failsReads = false } = {}) {
 
 test('three time changes while scheduling is pending leave one reminder at the last time', async () => {
   const { notifier, reminder } = await loadReminder();
+  delayMethod(notifier, 'scheduleDaily');
 
-  await Promise.all(['06:00', '07:00', '09:30'].map(reminder.setReminderTime));
+  for (const time of ['06:00', '07:00', '09:30']) {
+    reminder.setReminderTime(time);
+    await jest.advanceTimersByTimeAsync(300);
+  }
+  await jest.runAllTimersAsync();
 
   expect(listScheduledTimes(notifier)).toEqual(['09:30']);
 });

@@ -11,9 +11,9 @@ async function openResult(records) {
 }
 
 test.each([
-  [{ isQuizCorrect: true, missCount: 1 }, 'Day 740 · Fe · Quiz ✓ · Reaction 2/3 · Streak 1'],
-  [{ isQuizCorrect: false, missCount: 2 }, 'Day 740 · Fe · Quiz ✗ · Reaction 3/3 · Streak 1'],
-  [{ isQuizCorrect: true, missCount: 3 }, 'Day 740 · Fe · Quiz ✓ · Reaction ✗ · Streak 1'],
+  [{ isQuizCorrect: true, wrongCheckCount: 1 }, 'Day 740 · Fe · Quiz ✓ · Reaction 2/3 · Streak 1'],
+  [{ isQuizCorrect: false, wrongCheckCount: 2 }, 'Day 740 · Fe · Quiz ✗ · Reaction 3/3 · Streak 1'],
+  [{ isQuizCorrect: true, wrongCheckCount: 3 }, 'Day 740 · Fe · Quiz ✓ · Reaction ✗ · Streak 1'],
 ])('%j is shared as "%s"', async (outcome, expectedText) => {
   const { shareText } = await openResult([createCompletedRecord(TODAY_KEY, outcome)]);
 
@@ -32,7 +32,9 @@ test('a share sheet that fails to open is reported', async () => {
 });
 
 test('the summary shows both outcomes', async () => {
-  await openResult([createCompletedRecord(TODAY_KEY, { isQuizCorrect: false, missCount: 1 })]);
+  await openResult([
+    createCompletedRecord(TODAY_KEY, { isQuizCorrect: false, wrongCheckCount: 1 }),
+  ]);
 
   expect(screen.getByLabelText('Quiz, Wrong')).toBeOnTheScreen();
   expect(screen.getByLabelText('Reaction, Solved on try 2 of 3')).toHaveTextContent(/2\/3/);

@@ -6,7 +6,7 @@ import { getButton, pressButton, queryButton, resetRecords } from '../support/us
 
 const WATCH_LABEL = 'Watch video to restore streak';
 
-function launchRevivable({ now, ...adOptions } = {}) {
+function launchRevivableApp({ now, ...adOptions } = {}) {
   return launchApp({
     now,
     records: createCompletedRun(5, '2027-01-08'),
@@ -15,7 +15,7 @@ function launchRevivable({ now, ...adOptions } = {}) {
 }
 
 test('the banner says to restore the streak before finishing today', async () => {
-  await launchRevivable();
+  await launchRevivableApp();
 
   expect(
     screen.getByText('Watch an ad to restore your 5-day streak before you finish today’s steps.'),
@@ -32,7 +32,7 @@ test.each([
 });
 
 test('the button reports loading, then playing', async () => {
-  await launchRevivable({ delayMs: 1000 });
+  await launchRevivableApp({ delayMs: 1000 });
 
   await pressButton(WATCH_LABEL);
   expect(getButton('Loading video…')).toBeBusy();
@@ -42,7 +42,7 @@ test('the button reports loading, then playing', async () => {
 });
 
 test('a completed video is confirmed', async () => {
-  await launchRevivable();
+  await launchRevivableApp();
 
   await pressButton(WATCH_LABEL);
 
@@ -50,7 +50,7 @@ test('a completed video is confirmed', async () => {
 });
 
 test('a revival survives a relaunch', async () => {
-  const services = await launchRevivable();
+  const services = await launchRevivableApp();
   await pressButton(WATCH_LABEL);
 
   await relaunchApp(services);
@@ -67,7 +67,7 @@ describe.each([
   ['offline', 'Needs a connection'],
 ])('the ad outcome "%s"', (outcome, expectedMessage) => {
   test('shows its message', async () => {
-    await launchRevivable({ outcome });
+    await launchRevivableApp({ outcome });
 
     await pressButton(WATCH_LABEL);
     await advanceTime(10_000);
@@ -76,7 +76,7 @@ describe.each([
   });
 
   test('changes no stored value', async () => {
-    const { storage } = await launchRevivable({ outcome });
+    const { storage } = await launchRevivableApp({ outcome });
     const initialValues = new Map(storage.values);
 
     await pressButton(WATCH_LABEL);
@@ -87,7 +87,7 @@ describe.each([
 });
 
 test('an ad that loads after the timeout is not shown', async () => {
-  const { rewardedAd } = await launchRevivable({ delayMs: 10_500 });
+  const { rewardedAd } = await launchRevivableApp({ delayMs: 10_500 });
 
   await pressButton(WATCH_LABEL);
   await advanceTime(30_000);
@@ -96,7 +96,7 @@ test('an ad that loads after the timeout is not shown', async () => {
 });
 
 test('an ad that loads after the learner left Today is not shown', async () => {
-  const { rewardedAd } = await launchRevivable({ delayMs: 3000 });
+  const { rewardedAd } = await launchRevivableApp({ delayMs: 3000 });
   await pressButton(WATCH_LABEL);
 
   await pressButton(/^Element card/);
@@ -106,7 +106,7 @@ test('an ad that loads after the learner left Today is not shown', async () => {
 });
 
 test('a second attempt can succeed after a failure', async () => {
-  const { rewardedAd } = await launchRevivable({ outcome: 'failed' });
+  const { rewardedAd } = await launchRevivableApp({ outcome: 'failed' });
   await pressButton(WATCH_LABEL);
 
   rewardedAd.outcome = 'completed';
@@ -116,7 +116,7 @@ test('a second attempt can succeed after a failure', async () => {
 });
 
 test('two quick taps play one video', async () => {
-  const { rewardedAd } = await launchRevivable();
+  const { rewardedAd } = await launchRevivableApp();
   const watchButton = getButton(WATCH_LABEL);
 
   await act(async () => {
@@ -129,7 +129,7 @@ test('two quick taps play one video', async () => {
 });
 
 test('a video that ends after midnight revives only the day that was offered', async () => {
-  const { storage } = await launchRevivable({ now: '2027-01-10T23:59:50', delayMs: 8000 });
+  const { storage } = await launchRevivableApp({ now: '2027-01-10T23:59:50', delayMs: 8000 });
 
   await pressButton(WATCH_LABEL);
   await advanceTime(20_000);
@@ -138,8 +138,8 @@ test('a video that ends after midnight revives only the day that was offered', a
   expect(storage.values.has('atomanac:day:2027-01-10')).toBe(false);
 });
 
-test('a video that ends after a reset brings nothing back', async () => {
-  const { storage } = await launchRevivable({ delayMs: 5000 });
+test('a video that ends after a reset leaves storage empty', async () => {
+  const { storage } = await launchRevivableApp({ delayMs: 5000 });
   await pressButton(WATCH_LABEL);
   await advanceTime(5000);
 

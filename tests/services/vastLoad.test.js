@@ -87,13 +87,16 @@ test.each([
     [createInlineXml(createMediaFileXml({ url: 'file:///video.mp4' }))],
     ['error/403'],
   ],
-])('%s fails the load and reports it', async (_name, documents, expectedEvents) => {
-  mockAdServer(documents);
+])(
+  '%s fails the load and requests only the declared error URLs',
+  async (_name, documents, expectedEvents) => {
+    mockAdServer(documents);
 
-  await expect(loadVastAd(TAG_URL)).rejects.toThrow();
+    await expect(loadVastAd(TAG_URL)).rejects.toThrow();
 
-  expect(listTrackedEvents()).toEqual(expectedEvents);
-});
+    expect(listTrackedEvents()).toEqual(expectedEvents);
+  },
+);
 
 test('a request carries no cookies and no identifier', async () => {
   await loadVastAd(`${TAG_URL}?ifa=[IFA]`);

@@ -39,7 +39,7 @@ export function createTestServices({
   };
 }
 
-export async function renderApp(services) {
+async function renderApp(services) {
   render(<App services={services} />);
   // The first wait loads the stores; the second runs the effects of the first screen.
   await advanceTime();

@@ -55,16 +55,16 @@ export function checkCoefficients(coefficients) {
 }
 
 /** Plays a day from Today up to the solved reaction. */
-export async function playDay(answer = TODAY_ANSWER) {
+export async function playDay() {
   await pressButton(/^Element card/);
   await pressButton('Next: Quiz');
   await chooseQuizOption(1);
   await pressButton('Next: Reaction');
-  await checkCoefficients(answer);
+  await checkCoefficients(TODAY_ANSWER);
 }
 
-export async function playDayToResult(answer) {
-  await playDay(answer);
+export async function playDayToResult() {
+  await playDay();
   await pressButton('See result');
 }
 

@@ -26,7 +26,7 @@ import ScreenTabs from './ScreenTabs';
 
 const Stack = createNativeStackNavigator();
 
-// The iOS back gesture would capture a swipe on a stepper. ReactionOutcome enables it again.
+// The iOS back gesture would capture a swipe on a stepper.
 const STEPPER_SCREEN_OPTIONS = { gestureEnabled: false };
 // A swipe on the calendar changes the month, so going back starts at the screen edge only.
 const CALENDAR_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };

@@ -51,7 +51,8 @@ function isReactionEditable(record) {
 
 export function stepCoefficient(record, speciesIndex, delta) {
   if (!isReactionEditable(record)) return record;
-  return { ...record, coefficients: addToCoefficient(record.coefficients, speciesIndex, delta) };
+  const coefficients = addToCoefficient(record.coefficients, speciesIndex, delta);
+  return coefficients === record.coefficients ? record : { ...record, coefficients };
 }
 
 function isRepeatedCheck({ coefficients, lastCheckedCoefficients }) {

@@ -55,7 +55,7 @@ export default function VastPlayer({ ad: { videoUrl, reportEvent }, onFinish }) 
             variant="detail"
             tone="muted"
             className="flex-1"
-            testID={progress ? 'ad-time-left' : 'ad-loading'}
+            testID={progress ? 'ad-time-left' : undefined}
           >
             {progress
               ? t('ad.timeLeft', { seconds: Math.ceil(progress.duration - progress.currentTime) })

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { useLocale } from '../i18n/localeContext';
 import { hideDialog, useDialogStore } from '../stores/dialogStore';
 import ActionButton from './ActionButton';
+import BorderedScrollView from './BorderedScrollView';
 import Panel from './Panel';
 import Typography from './Typography';
 
@@ -24,14 +25,14 @@ export default function DialogOutlet() {
         style={{ direction }}
       >
         <Panel className="w-full max-w-[340px] shrink gap-2 p-5" onAccessibilityEscape={hideDialog}>
-          <ScrollView className="grow-0" contentContainerClassName="gap-2 pb-3">
+          <BorderedScrollView className="grow-0" contentContainerClassName="gap-2 pb-3">
             <Typography role="heading" variant="heading" isCentered>
               {dialog.title}
             </Typography>
             <Typography tone="muted" isCentered>
               {dialog.message}
             </Typography>
-          </ScrollView>
+          </BorderedScrollView>
           <ActionButton variant="destructive" label={dialog.confirmLabel} onPress={confirmAction} />
           <ActionButton variant="secondary" label={t('common.cancel')} onPress={hideDialog} />
         </Panel>

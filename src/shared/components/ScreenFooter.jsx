@@ -17,6 +17,7 @@ export default function ScreenFooter({ bottomPadding, children }) {
 
   return (
     <View
+      collapsable={false}
       className="gap-2 px-margin pt-2"
       style={{ paddingBottom: bottomPadding, pointerEvents: isPressable ? 'auto' : 'none' }}
     >

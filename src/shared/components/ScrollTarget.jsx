@@ -1,10 +1,9 @@
-import { createContext, useContext, useRef } from 'react';
+import { useContext, useRef } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { ScrollViewRefContext } from '../lib/scrollViewRefContext';
 
 const TOP_MARGIN = 8;
-
-export const ScrollViewRefContext = createContext(null);
 
 /** If `isNew`, scrolls into view when it mounts. It must be a direct child of StackLayout. */
 export default function ScrollTarget({ isNew, children }) {

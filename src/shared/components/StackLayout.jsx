@@ -4,9 +4,10 @@ import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollViewRefContext } from '../lib/scrollViewRefContext';
+import BorderedScrollView from './BorderedScrollView';
 import IconButton from './IconButton';
 import ScreenFooter from './ScreenFooter';
-import { ScrollViewRefContext } from './ScrollTarget';
 import Typography from './Typography';
 
 const BOTTOM_PADDING = 12;
@@ -30,25 +31,26 @@ const BackButton = memo(function BackButton() {
 export default function StackLayout({ title, headerAccessory, footer, children }) {
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef(null);
+  const ContentScrollView = footer === undefined ? ScrollView : BorderedScrollView;
   const safeBottomPadding = insets.bottom + BOTTOM_PADDING;
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <View className="min-h-[52px] flex-row items-center pe-margin ps-2">
         <BackButton />
-        <Typography role="heading" weight="semibold" className="me-3 flex-1">
+        <Typography role="heading" weight="semibold" hasFixedSpace className="me-3 flex-1">
           {title}
         </Typography>
         {headerAccessory}
       </View>
-      <ScrollView ref={scrollViewRef} contentContainerClassName="grow">
+      <ContentScrollView ref={scrollViewRef} contentContainerClassName="grow">
         <View
           className="grow gap-3 px-margin"
           style={{ paddingBottom: footer ? BOTTOM_PADDING : safeBottomPadding }}
         >
           <ScrollViewRefContext value={scrollViewRef}>{children}</ScrollViewRefContext>
         </View>
-      </ScrollView>
+      </ContentScrollView>
       {footer && <ScreenFooter bottomPadding={safeBottomPadding}>{footer}</ScreenFooter>}
     </View>
   );

@@ -7,7 +7,7 @@ import Typography from './Typography';
 
 const TOAST_DURATION_MS = 3500;
 // Keeps the toast above the tab bar and above a screen's footer.
-const BOTTOM_OFFSET = 108;
+const BOTTOM_OFFSET = 76;
 
 export default function ToastOutlet() {
   const toast = useToastStore((state) => state.toast);

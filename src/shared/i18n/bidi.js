@@ -8,7 +8,7 @@ const TEMPERATURE = /\d[\d,.]*\s?°C/g;
 const FORMULA_CANDIDATE = /(?:[A-Z][a-z]?[₀-₉]*|\((?:[A-Z][a-z]?[₀-₉]*)+\)[₀-₉]+)+(?:[²³⁴]?[⁺⁻])?/g;
 const SUBSCRIPT_OR_CHARGE = /[₀-₉⁺⁻]/;
 
-export function isolateLeftToRight(text) {
+function isolateLeftToRight(text) {
   return `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
 }
 

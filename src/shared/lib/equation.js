@@ -1,10 +1,6 @@
 export const MIN_COEFFICIENT = 1;
 export const MAX_COEFFICIENT = 20;
 
-// The no-break space keeps a sign on the line of the term that follows it.
-export const PLUS_SEPARATOR = ' +\u00A0';
-export const ARROW_PREFIX = '→\u00A0';
-
 export function listSpecies(equation) {
   return [...equation.reactants, ...equation.products];
 }
@@ -17,25 +13,17 @@ function clampCoefficient(value) {
   return Math.min(MAX_COEFFICIENT, Math.max(MIN_COEFFICIENT, value));
 }
 
+/** Returns `coefficients` itself when a limit prevents the change. */
 export function addToCoefficient(coefficients, speciesIndex, delta) {
-  return coefficients.map((value, index) =>
-    index === speciesIndex ? clampCoefficient(value + delta) : value,
-  );
+  const nextValue = clampCoefficient(coefficients[speciesIndex] + delta);
+  if (nextValue === coefficients[speciesIndex]) return coefficients;
+  return coefficients.map((value, index) => (index === speciesIndex ? nextValue : value));
 }
 
-function formatSide(speciesList) {
-  return speciesList.map(({ formula }) => formula).join(PLUS_SEPARATOR);
-}
-
-export function formatUnbalancedEquation({ reactants, products }) {
-  return `${formatSide(reactants)} ${ARROW_PREFIX}${formatSide(products)}`;
-}
-
-/** Returns each side's terms: a species with its `index` and `coefficient`. */
+/** Returns each side's terms: a species with its `coefficient`. */
 export function getSideTerms(equation, coefficients) {
   const terms = listSpecies(equation).map((species, index) => ({
     ...species,
-    index,
     coefficient: coefficients[index],
   }));
   const reactantCount = equation.reactants.length;

@@ -1,6 +1,6 @@
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-export const SCREEN_MARGIN = 20;
+const SCREEN_MARGIN = 20;
 export const MIN_TOUCH_SIZE = 44;
 const SHORT_SCREEN_HEIGHT = 700;
 const TILE_RADIUS_RATIO = 0.3;

@@ -3,12 +3,11 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { LEFT_TO_RIGHT } from '../../../shared/styles/layout';
 import { createFittedLayout, createZoomedLayout } from '../lib/tableLayout';
-import TableCellLabels from './TableCellLabels';
-import TableCellShapes from './TableCellShapes';
+import TableCells from './TableCells';
 
 const SIDE_PADDING = 8;
 
-function PeriodicTable({ isZoomed, onOpenElement, ...cellProps }) {
+function PeriodicTable({ isZoomed, ...cellProps }) {
   const screenWidth = useSafeAreaFrame().width;
   const layout = isZoomed
     ? createZoomedLayout()
@@ -32,15 +31,7 @@ function PeriodicTable({ isZoomed, onOpenElement, ...cellProps }) {
         scrollEnabled={isZoomed}
         contentContainerStyle={{ paddingHorizontal: SIDE_PADDING }}
       >
-        <View style={{ width: layout.width, height: layout.height }}>
-          <TableCellShapes {...cellProps} layout={layout} />
-          <TableCellLabels
-            {...cellProps}
-            layout={layout}
-            showsAtomicNumbers={isZoomed}
-            onOpenElement={onOpenElement}
-          />
-        </View>
+        <TableCells {...cellProps} layout={layout} showsAtomicNumbers={isZoomed} />
       </ScrollView>
     </View>
   );

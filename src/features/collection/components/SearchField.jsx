@@ -40,9 +40,9 @@ export default function SearchField({ query, onChangeQuery }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.2}
         className={clsx(
-          'min-h-12 min-w-0 flex-1 text-[16px] text-foreground',
+          'min-h-12 min-w-0 flex-1 px-1 text-[16px] text-foreground',
           !usesSystemFont && 'font-brand-medium',
         )}
         style={{ textAlign: direction === 'rtl' ? 'right' : 'left' }}

@@ -1,15 +1,14 @@
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ELEMENTS } from '../../../content/catalog';
-import Deferred from '../../../shared/components/Deferred';
 import MascotMessage from '../../../shared/components/MascotMessage';
 import Typography from '../../../shared/components/Typography';
 import { useCellDescriber } from '../hooks/useCellDescriber';
 import { createSearchIndex, searchElements } from '../lib/elementSearch';
 import CollectedTile from './CollectedTile';
 
-const ROW_COUNT_ABOVE_KEYBOARD = 7;
+const ROW_COUNT_ABOVE_KEYBOARD = 8;
 
 const ResultRow = memo(function ResultRow({ element, label, onOpenElement }) {
   const { t } = useTranslation();
@@ -33,18 +32,14 @@ export default function SearchResults({ query, collectedNumbers, onOpenElement }
     const elements = ELEMENTS.filter(({ atomicNumber }) => collectedNumbers.has(atomicNumber));
     return createSearchIndex(t, elements);
   }, [t, collectedNumbers]);
-  const rows = searchElements(searchIndex, query).map((element) => (
-    <ResultRow
-      key={element.symbol}
-      element={element}
-      label={describeCell(element, true)}
-      onOpenElement={onOpenElement}
-    />
-  ));
+  const matches = searchElements(searchIndex, query);
+  // A keystroke renders the first rows at once, and the others in a later, interruptible render.
+  const isQuerySettled = useDeferredValue(query, null) === query;
+  const listedMatches = isQuerySettled ? matches : matches.slice(0, ROW_COUNT_ABOVE_KEYBOARD);
 
   return (
     <View testID="search-results" className="gap-2.5">
-      {rows.length === 0 && (
+      {matches.length === 0 && (
         <MascotMessage
           title={t('collection.noMatches')}
           text={t('collection.noMatchesDetail')}
@@ -52,8 +47,14 @@ export default function SearchResults({ query, collectedNumbers, onOpenElement }
           fillLevel={0}
         />
       )}
-      {rows.slice(0, ROW_COUNT_ABOVE_KEYBOARD)}
-      <Deferred>{rows.slice(ROW_COUNT_ABOVE_KEYBOARD)}</Deferred>
+      {listedMatches.map((element) => (
+        <ResultRow
+          key={element.symbol}
+          element={element}
+          label={describeCell(element, true)}
+          onOpenElement={onOpenElement}
+        />
+      ))}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text } from 'react-native';
 import { usePalette } from '../../../shared/styles/usePalette';
@@ -11,17 +12,18 @@ const styles = StyleSheet.create({
     textAlign: 'center',
     fontFamily: 'PretendardStd-SemiBold',
   },
-  twoLineCell: { paddingTop: 4, fontSize: 16, lineHeight: 17 },
+  twoLineCell: { paddingTop: 2, fontSize: 16, lineHeight: 17 },
   atomicNumber: { fontSize: 10, fontFamily: 'PretendardStd-Medium' },
 });
 
 /** Each cell is one plain Text, which is the cheapest view that is pressable and accessible. */
-export default function TableCellLabels({
+function TableCellLabels({
   layout,
   collectedNumbers,
   todayAtomicNumber,
   showsAtomicNumbers,
   onOpenElement,
+  onChangePressedCell,
 }) {
   const { t } = useTranslation();
   const describeCell = useCellDescriber();
@@ -44,6 +46,9 @@ export default function TableCellLabels({
           atomicNumber === todayAtomicNumber ? t('collection.todaysElement') : undefined
         }
         onPress={() => onOpenElement(atomicNumber)}
+        onPressIn={() => onChangePressedCell({ x, y })}
+        onPressOut={() => onChangePressedCell(null)}
+        suppressHighlighting
         allowFontScaling={false}
         testID={`table-cell-${symbol}`}
         style={[styles.cell, fontStyle, { left: x, top: y, width, height, color }]}
@@ -54,3 +59,5 @@ export default function TableCellLabels({
     );
   });
 }
+
+export default memo(TableCellLabels);

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { CATEGORY_COLORS } from '../../../shared/styles/categoryColors';
 import { usePalette } from '../../../shared/styles/usePalette';
 import { createCellsPath } from '../lib/tableLayout';
 
 /** Draws all cells of one color as one path, because 118 SVG nodes mount slowly. */
-export default function TableCellShapes({ layout, collectedNumbers, todayAtomicNumber }) {
+function TableCellShapes({ layout, collectedNumbers, todayAtomicNumber }) {
   const palette = usePalette();
 
   function createPath(isIncluded) {
@@ -21,7 +22,6 @@ export default function TableCellShapes({ layout, collectedNumbers, todayAtomicN
   return (
     <Svg width={layout.width} height={layout.height}>
       <Path
-        testID="uncollected-cells"
         d={createPath((element) => !isCollected(element))}
         fill="none"
         stroke={palette['border-strong']}
@@ -36,13 +36,9 @@ export default function TableCellShapes({ layout, collectedNumbers, todayAtomicN
         />
       ))}
       <Path d={todayPath} fill="none" stroke={palette.background} strokeWidth={4} />
-      <Path
-        testID="today-cell"
-        d={todayPath}
-        fill="none"
-        stroke={palette.foreground}
-        strokeWidth={2}
-      />
+      <Path d={todayPath} fill="none" stroke={palette.foreground} strokeWidth={2} />
     </Svg>
   );
 }
+
+export default memo(TableCellShapes);

@@ -10,22 +10,29 @@ import Typography from '../../../shared/components/Typography';
 import ElementFacts from './ElementFacts';
 import ElementHero from './ElementHero';
 
-const SECTION_ICONS = { discovery: Compass, nameOrigin: BookOpen, uses: Hammer, trivia: Lightbulb };
+function CardSection({ symbol, name, icon }) {
+  const { t } = useTranslation();
+
+  return (
+    <View className="mt-2 gap-1">
+      <IconHeading icon={icon} iconTone="accent" title={t(`card.${name}`)} />
+      <Typography>{t(`elements:${symbol}.${name}`)}</Typography>
+    </View>
+  );
+}
 
 export default function ElementCard({ element, badge }) {
-  const { t } = useTranslation();
+  const { symbol } = element;
 
   return (
     <View className="gap-3">
       <ElementHero element={element} badge={badge} />
       <ElementFacts element={element} />
+      <CardSection symbol={symbol} name="discovery" icon={Compass} />
       <Deferred>
-        {Object.entries(SECTION_ICONS).map(([section, icon]) => (
-          <View key={section} className="mt-2 gap-1">
-            <IconHeading icon={icon} iconTone="accent" title={t(`card.${section}`)} />
-            <Typography>{t(`elements:${element.symbol}.${section}`)}</Typography>
-          </View>
-        ))}
+        <CardSection symbol={symbol} name="nameOrigin" icon={BookOpen} />
+        <CardSection symbol={symbol} name="uses" icon={Hammer} />
+        <CardSection symbol={symbol} name="trivia" icon={Lightbulb} />
       </Deferred>
     </View>
   );

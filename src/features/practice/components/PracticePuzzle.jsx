@@ -1,7 +1,8 @@
 import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import ActionButton from '../../../shared/components/ActionButton';
+import ButtonRow from '../../../shared/components/ButtonRow';
 import Deferred from '../../../shared/components/Deferred';
 import StackLayout from '../../../shared/components/StackLayout';
 import Typography from '../../../shared/components/Typography';
@@ -16,6 +17,7 @@ import AtomCountChips from '../../reaction/components/AtomCountChips';
 import AtomCountTable from '../../reaction/components/AtomCountTable';
 import EquationEditor from '../../reaction/components/EquationEditor';
 import ReactionOutcome from '../../reaction/components/ReactionOutcome';
+import { useBackGestureWhenFinished } from '../../reaction/hooks/useBackGestureWhenFinished';
 
 const OUTCOME_TITLE_KEYS = { solved: 'reaction.solved', revealed: 'practice.answer' };
 const MAX_STEPPER_COUNT_ABOVE_FOLD = 4;
@@ -24,12 +26,13 @@ export default function PracticePuzzle({ equation, onNext }) {
   const { t } = useTranslation();
   const [coefficients, setCoefficients] = useState(() => createInitialCoefficients(equation));
   const countedCoefficients = useDeferredValue(coefficients);
-  const [missedCoefficients, setMissedCoefficients] = useState(null);
+  const [unbalancedCoefficients, setUnbalancedCoefficients] = useState(null);
   const [outcome, setOutcome] = useState(null);
   const isTableBelowFold = useIsShortScreen() || coefficients.length > MAX_STEPPER_COUNT_ABOVE_FOLD;
   const stepCoefficient = useCallback((speciesIndex, delta) => {
     setCoefficients((current) => addToCoefficient(current, speciesIndex, delta));
   }, []);
+  useBackGestureWhenFinished(outcome !== null);
 
   function finishPuzzle(nextOutcome) {
     setOutcome(nextOutcome);
@@ -42,7 +45,7 @@ export default function PracticePuzzle({ equation, onNext }) {
     if (isSolved) {
       finishPuzzle('solved');
     } else {
-      setMissedCoefficients(coefficients);
+      setUnbalancedCoefficients(coefficients);
       AccessibilityInfo.announceForAccessibility(t('reaction.notBalanced'));
     }
   }
@@ -52,7 +55,7 @@ export default function PracticePuzzle({ equation, onNext }) {
       <StackLayout
         key="finished"
         title={t('practice.title')}
-        footer={<ActionButton label={t('practice.next')} onPress={onNext} testID="next-equation" />}
+        footer={<ActionButton label={t('practice.next')} onPress={onNext} />}
       >
         <ReactionOutcome
           title={t(OUTCOME_TITLE_KEYS[outcome])}
@@ -68,7 +71,7 @@ export default function PracticePuzzle({ equation, onNext }) {
       title={t('practice.title')}
       footer={
         <>
-          {coefficients === missedCoefficients && (
+          {coefficients === unbalancedCoefficients && (
             <Typography role="alert" variant="detail" tone="danger" isCentered>
               {t('reaction.notBalanced')}
             </Typography>
@@ -76,21 +79,19 @@ export default function PracticePuzzle({ equation, onNext }) {
           {isTableBelowFold && (
             <AtomCountChips equation={equation} coefficients={countedCoefficients} />
           )}
-          <View className="flex-row flex-wrap gap-2">
+          <ButtonRow>
             <ActionButton
               variant="secondary"
               label={t('practice.showAnswer')}
               onPress={() => finishPuzzle('revealed')}
-              className="shrink grow"
-              testID="show-answer"
             />
             <ActionButton
               label={t('reaction.check')}
               onPress={checkCoefficients}
-              className="shrink grow"
+
               testID="check-practice"
             />
-          </View>
+          </ButtonRow>
         </>
       }
     >
@@ -100,7 +101,7 @@ export default function PracticePuzzle({ equation, onNext }) {
           title={t('practice.atomCounts')}
           equation={equation}
           coefficients={countedCoefficients}
-          showsArithmetic={missedCoefficients !== null}
+          showsArithmetic={unbalancedCoefficients !== null}
         />
       </Deferred>
     </StackLayout>

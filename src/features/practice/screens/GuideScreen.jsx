@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import ActionButton from '../../../shared/components/ActionButton';
+import ButtonRow from '../../../shared/components/ButtonRow';
 import MascotMessage from '../../../shared/components/MascotMessage';
 import StackLayout from '../../../shared/components/StackLayout';
 import StepIndicator from '../../../shared/components/StepIndicator';
@@ -38,13 +39,12 @@ export default function GuideScreen({ navigation }) {
       title={t('guide.title')}
       headerAccessory={<StepIndicator stepIndex={stepIndex} stepCount={EXAMPLE_STEPS.length} />}
       footer={
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonRow>
           {stepIndex > 0 && (
             <ActionButton
               variant="secondary"
               label={t('guide.previous')}
               onPress={() => showStep(stepIndex - 1)}
-              className="shrink grow"
             />
           )}
           {isLastStep && (
@@ -52,16 +52,15 @@ export default function GuideScreen({ navigation }) {
               variant="secondary"
               label={t('practice.title')}
               onPress={() => navigation.popTo('PracticeLevels')}
-              className="shrink grow"
             />
           )}
           <ActionButton
             label={t(isLastStep ? 'common.done' : 'guide.next')}
             onPress={() => (isLastStep ? navigation.goBack() : showStep(stepIndex + 1))}
-            className="shrink grow"
+
             testID="guide-next"
           />
-        </View>
+        </ButtonRow>
       }
     >
       <View className="rounded-card bg-accent-subtle p-4">

@@ -16,7 +16,7 @@ function Cell({ children, ...textProps }) {
 function AtomSum({ terms, symbol, total, className }) {
   return (
     <View className={className}>
-      <Typography variant="caption" tone="danger" isNotation>
+      <Typography variant="caption" tone="danger" isNotation isCentered>
         {formatAtomSum(terms, symbol, total)}
       </Typography>
     </View>
@@ -28,6 +28,7 @@ function AtomCountRow({ symbol, left, right, maxCount, sideTerms }) {
   const { t } = useTranslation();
   const isEqual = left === right;
   const tone = isEqual ? 'success' : 'danger';
+  const gaugeProps = { tone, maxCount, rowMaxCount: Math.max(left, right) };
   const name = t(`elements:${symbol}.name`);
 
   return (
@@ -38,7 +39,7 @@ function AtomCountRow({ symbol, left, right, maxCount, sideTerms }) {
       <View className="flex-row items-center">
         <Cell className="w-8">{symbol}</Cell>
         <View className="flex-1 flex-row items-center justify-end gap-1.5">
-          <AtomGauge count={left} maxCount={maxCount} tone={tone} />
+          <AtomGauge count={left} {...gaugeProps} />
           <Cell>{left}</Cell>
         </View>
         <Cell tone={tone} isCentered className="w-6">
@@ -46,7 +47,7 @@ function AtomCountRow({ symbol, left, right, maxCount, sideTerms }) {
         </Cell>
         <View className="flex-1 flex-row items-center gap-1.5">
           <Cell>{right}</Cell>
-          <AtomGauge count={right} maxCount={maxCount} tone={tone} />
+          <AtomGauge count={right} {...gaugeProps} />
         </View>
       </View>
       {sideTerms && !isEqual && (

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { listSpecies } from '../../../shared/lib/equation';
+import { CoefficientContext } from '../lib/coefficientContext';
 import CoefficientSheet from './CoefficientSheet';
 import CoefficientStepper from './CoefficientStepper';
 import EquationPanel from './EquationPanel';
 import SideLabel from './SideLabel';
-import { CoefficientContext } from './StepperControl';
 
 /** `onStep(speciesIndex, delta)` must be memoized, so that only the changed stepper renders. */
 export default function EquationEditor({ equation, coefficients, onStep }) {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import CircleQuestionMark from 'lucide-static/icons/circle-question-mark.svg';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,9 +37,19 @@ const EquationHeading = memo(function EquationHeading({ equation, hasGuideButton
   );
 });
 
-export default function EquationPanel({ equation, coefficients, hasGuideButton = false }) {
+export default function EquationPanel({
+  equation,
+  coefficients,
+  hasGuideButton = false,
+  isSolved = false,
+}) {
   return (
-    <View className="gap-1.5 rounded-card bg-accent-subtle px-4 py-3">
+    <View
+      className={clsx(
+        'gap-1.5 rounded-card px-4 py-3',
+        isSolved ? 'bg-success-subtle' : 'bg-accent-subtle',
+      )}
+    >
       <EquationHeading equation={equation} hasGuideButton={hasGuideButton} />
       <EquationText equation={equation} coefficients={coefficients} />
     </View>

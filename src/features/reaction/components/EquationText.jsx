@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { describeEquation } from '../../../content/spokenNotation';
 import Typography from '../../../shared/components/Typography';
-import { ARROW_PREFIX, getSideTerms, PLUS_SEPARATOR } from '../../../shared/lib/equation';
+import { getSideTerms } from '../../../shared/lib/equation';
+import { ARROW_PREFIX, PLUS_SEPARATOR } from '../../../shared/lib/equationFormat';
 import { LEFT_TO_RIGHT } from '../../../shared/styles/layout';
 
 const NARROW_NO_BREAK_SPACE = '\u202F';

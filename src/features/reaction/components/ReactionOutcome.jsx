@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Deferred from '../../../shared/components/Deferred';
@@ -13,17 +11,14 @@ import EquationPanel from './EquationPanel';
 export default function ReactionOutcome({ title, equation, solution, mascotCategory }) {
   const { t } = useTranslation();
   const factor = solution ? findCommonFactor(solution) : 1;
-  const navigation = useNavigation();
-
-  // No stepper is on screen, so the iOS back gesture conflicts with nothing.
-  useEffect(() => {
-    navigation.setOptions({ gestureEnabled: true });
-    return () => navigation.setOptions({ gestureEnabled: false });
-  }, [navigation]);
 
   return (
     <View className="gap-3">
-      <EquationPanel equation={equation} coefficients={equation.answer} />
+      <EquationPanel
+        equation={equation}
+        coefficients={equation.answer}
+        isSolved={solution !== null}
+      />
       {factor > 1 && (
         <Typography variant="detail" weight="regular" tone="muted" isCentered>
           {t('reaction.simplified', { factor })}

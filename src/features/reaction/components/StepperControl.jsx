@@ -1,6 +1,6 @@
 import Minus from 'lucide-static/icons/minus.svg';
 import Plus from 'lucide-static/icons/plus.svg';
-import { createContext, memo, useContext, useMemo } from 'react';
+import { memo, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { describeSpecies } from '../../../content/spokenNotation';
@@ -9,8 +9,7 @@ import Typography from '../../../shared/components/Typography';
 import { MAX_COEFFICIENT, MIN_COEFFICIENT } from '../../../shared/lib/equation';
 import { LEFT_TO_RIGHT } from '../../../shared/styles/layout';
 import { useChangeHaptic } from '../hooks/useChangeHaptic';
-
-export const CoefficientContext = createContext(null);
+import { CoefficientContext } from '../lib/coefficientContext';
 
 const StepButton = memo(function StepButton({ delta, onStep, ...buttonProps }) {
   return <IconButton {...buttonProps} size={20} onPress={() => onStep(delta)} />;

@@ -1,7 +1,7 @@
 /** Formats the count of `symbol` on one side, such as "1×3 + 2×1 = 5". */
 export function formatAtomSum(terms, symbol, total) {
-  const products = terms
+  const multiplications = terms
     .filter(({ atoms }) => symbol in atoms)
     .map(({ coefficient, atoms }) => `${coefficient}×${atoms[symbol]}`);
-  return `${products.join(' + ')} =\u00A0${total}`;
+  return `${multiplications.join(' + ')} =\u00A0${total}`;
 }

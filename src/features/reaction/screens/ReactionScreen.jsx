@@ -8,11 +8,14 @@ import ScrollTarget from '../../../shared/components/ScrollTarget';
 import StackLayout from '../../../shared/components/StackLayout';
 import StepIndicator from '../../../shared/components/StepIndicator';
 import Typography from '../../../shared/components/Typography';
+import { useIsShortScreen } from '../../../shared/styles/layout';
+import AtomCountChips from '../components/AtomCountChips';
 import AtomCountTable from '../components/AtomCountTable';
 import CheckControls from '../components/CheckControls';
 import DailyEquationEditor from '../components/DailyEquationEditor';
 import DailyReactionOutcome from '../components/DailyReactionOutcome';
 import GuideTip from '../components/GuideTip';
+import { useBackGestureWhenFinished } from '../hooks/useBackGestureWhenFinished';
 
 // Leaves out the coefficients, so that a stepper change renders the editor only.
 function selectCheckState({ coefficients, ...checkState }) {
@@ -26,12 +29,15 @@ export default function ReactionScreen({ navigation, route }) {
   const [initialTriesUsed] = useState(record.triesUsed);
   const isFirstReaction = useProgress((state) => state.streak.best === 0);
   const equation = getEquation(record.equationIndex);
+  const isShortScreen = useIsShortScreen();
+  const isFinished = record.reactionState !== 'inProgress';
+  useBackGestureWhenFinished(isFinished);
   const headerProps = {
     title: t('steps.reaction'),
     headerAccessory: <StepIndicator stepIndex={2} stepCount={STEP_COUNT} />,
   };
 
-  if (record.reactionState !== 'inProgress') {
+  if (isFinished) {
     return (
       <StackLayout
         key="finished"
@@ -52,7 +58,14 @@ export default function ReactionScreen({ navigation, route }) {
     <StackLayout
       key="inProgress"
       {...headerProps}
-      footer={<CheckControls dayKey={dayKey} triesUsed={record.triesUsed} />}
+      footer={
+        <>
+          {isShortScreen && record.lastCheckedCoefficients && (
+            <AtomCountChips equation={equation} coefficients={record.lastCheckedCoefficients} />
+          )}
+          <CheckControls dayKey={dayKey} triesUsed={record.triesUsed} />
+        </>
+      }
     >
       {isFirstReaction && <GuideTip />}
       <DailyEquationEditor dayKey={dayKey} equation={equation} />

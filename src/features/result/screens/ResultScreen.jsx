@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ELEMENT_COUNT, getElement } from '../../../content/catalog';
 import { useDayRecord, useProgress } from '../../../progress/stores/progressContext';
 import ActionButton from '../../../shared/components/ActionButton';
+import ButtonRow from '../../../shared/components/ButtonRow';
 import CollectionCelebration from '../../../shared/components/CollectionCelebration';
 import Mascot from '../../../shared/components/mascot/Mascot';
 import StackLayout from '../../../shared/components/StackLayout';
@@ -40,27 +41,24 @@ export default function ResultScreen({ navigation, route }) {
     <StackLayout
       title={t('result.title')}
       footer={
-        <View className={isShortScreen ? 'flex-row-reverse flex-wrap gap-2' : 'gap-2'}>
-          <ActionButton
-            icon={Share}
-            label={t('result.share')}
-            onPress={shareResult}
-            className="shrink grow"
-            testID="share-result"
-          />
+        <ButtonRow>
           <ActionButton
             variant="secondary"
             label={t('common.done')}
             onPress={() => navigation.popToTop()}
-            className="shrink grow"
-            testID="close-result"
           />
-        </View>
+          <ActionButton
+            icon={Share}
+            label={t('result.share')}
+            onPress={shareResult}
+            testID="share-result"
+          />
+        </ButtonRow>
       }
     >
       <View className="grow items-center justify-center pb-1">
         <Mascot
-          height={isShortScreen || isLastElement ? 104 : 184}
+          height={isShortScreen || isLastElement ? 112 : 216}
           category={getElement(record.atomicNumber).category}
           fillLevel={3}
           mood="celebrating"

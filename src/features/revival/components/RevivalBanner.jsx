@@ -5,11 +5,13 @@ import { View } from 'react-native';
 import ActionButton from '../../../shared/components/ActionButton';
 import IconHeading from '../../../shared/components/IconHeading';
 import Typography from '../../../shared/components/Typography';
+import { useIsShortScreen } from '../../../shared/styles/layout';
 import { useRevival } from '../hooks/useRevival';
 
 export default function RevivalBanner({ todayKey, dayCount }) {
   const { t } = useTranslation();
   const { status, startRevival } = useRevival(todayKey);
+  const isShortScreen = useIsShortScreen();
   const isBusy = status === 'loading' || status === 'playing';
   const hasFailed = !isBusy && status !== 'offer';
 
@@ -20,7 +22,7 @@ export default function RevivalBanner({ todayKey, dayCount }) {
         {t('revival.offer', { count: dayCount })}
       </Typography>
       <ActionButton
-        icon={Play}
+        icon={isShortScreen ? null : Play}
         label={t(isBusy ? `revival.${status}` : 'revival.watch')}
         isBusy={isBusy}
         onPress={startRevival}

@@ -4,7 +4,7 @@ import Scale from 'lucide-static/icons/scale.svg';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeEquation } from '../../../content/spokenNotation';
-import { formatUnbalancedEquation } from '../../../shared/lib/equation';
+import { formatUnbalancedEquation } from '../../../shared/lib/equationFormat';
 import StepTile from './StepTile';
 
 function getStepState(stepIndex, finishedStepCount) {

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { getElement, getEquation } from '../../../content/catalog';
 import { getDailyContent } from '../../../content/schedule';
 import { STEP_COUNT } from '../../../progress/lib/dayRecord';
 import { getStreakStatus } from '../../../progress/lib/streak';
 import ActionButton from '../../../shared/components/ActionButton';
+import BorderedScrollView from '../../../shared/components/BorderedScrollView';
+import ButtonRow from '../../../shared/components/ButtonRow';
 import WeekStrip from '../../history/components/WeekStrip';
 import RevivalBanner from '../../revival/components/RevivalBanner';
 import MascotStage from './MascotStage';
@@ -23,7 +25,7 @@ function TodayContent({ dayKey, finishedStepCount, collectedCount, streak }) {
 
   return (
     <View className="flex-1">
-      <ScrollView contentContainerClassName="grow gap-3 px-margin py-3">
+      <BorderedScrollView contentContainerClassName="grow gap-3 px-margin py-3">
         <TodayHeader
           todayKey={dayKey}
           streak={streak}
@@ -45,22 +47,24 @@ function TodayContent({ dayKey, finishedStepCount, collectedCount, streak }) {
           finishedStepCount={finishedStepCount}
           onOpenStep={(routeName) => navigation.navigate(routeName, { dayKey })}
         />
-      </ScrollView>
+      </BorderedScrollView>
       {finishedStepCount === STEP_COUNT && (
-        <View className="flex-row flex-wrap gap-2 px-margin pb-3 pt-1">
-          <ActionButton
-            variant="secondary"
-            label={t('practice.title')}
-            onPress={() => navigation.navigate('PracticeLevels')}
-            className="shrink grow"
-            testID="open-practice"
-          />
-          <ActionButton
-            label={t('common.seeResult')}
-            onPress={() => navigation.navigate('Result', { dayKey })}
-            className="shrink grow"
-            testID="open-result"
-          />
+        <View className="px-margin py-2">
+          <ButtonRow>
+            <ActionButton
+              variant="secondary"
+              label={t('practice.title')}
+              onPress={() => navigation.navigate('PracticeLevels')}
+
+              testID="open-practice"
+            />
+            <ActionButton
+              label={t('common.seeResult')}
+              onPress={() => navigation.navigate('Result', { dayKey })}
+
+              testID="open-result"
+            />
+          </ButtonRow>
         </View>
       )}
     </View>

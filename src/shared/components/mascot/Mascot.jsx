@@ -23,9 +23,10 @@ function Mascot({
   isPaused = false,
 }) {
   const palette = usePalette();
-  const isMoving = !useReducedMotion() && isAnimated && !isPaused;
+  const canMove = !useReducedMotion() && isAnimated;
+  const isMoving = canMove && !isPaused;
   // A plain view mounts faster than an animated one.
-  const Layer = isAnimated ? Animated.View : View;
+  const Layer = canMove ? Animated.View : View;
   const scale = height / VIEW_BOX_HEIGHT;
   const width = VIEW_BOX_WIDTH * scale;
 
@@ -39,6 +40,7 @@ function Mascot({
       <MascotLiquid
         scale={scale}
         fillLevel={fillLevel}
+        hasLevelTransition={canMove}
         color={CATEGORY_COLORS[category]}
         isMoving={isMoving}
         Layer={Layer}

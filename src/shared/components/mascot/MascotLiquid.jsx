@@ -10,7 +10,14 @@ const WAVE_PATH = 'M0 6q20-10 40 0t40 0t40 0t40 0V128H0z';
 const WAVE_TRAVEL = WAVE_WIDTH - 2 * BULB.radius;
 const LEVEL_TRANSITION = { transitionProperty: 'transform', transitionDuration: 300 };
 
-export default function MascotLiquid({ scale, fillLevel, color, isMoving, Layer }) {
+export default function MascotLiquid({
+  scale,
+  fillLevel,
+  color,
+  hasLevelTransition,
+  isMoving,
+  Layer,
+}) {
   const levelStyle = {
     transform: [{ translateY: SURFACE_OFFSETS[fillLevel] * scale }],
   };
@@ -27,7 +34,7 @@ export default function MascotLiquid({ scale, fillLevel, color, isMoving, Layer 
 
   return (
     <View style={{ ...createCircleStyle(BULB, scale), overflow: 'hidden' }}>
-      <Layer style={[levelStyle, isMoving && LEVEL_TRANSITION]}>
+      <Layer style={[levelStyle, hasLevelTransition && LEVEL_TRANSITION]}>
         <Layer style={[{ width: WAVE_WIDTH * scale }, isMoving && waveAnimation]}>
           <Svg
             width={WAVE_WIDTH * scale}

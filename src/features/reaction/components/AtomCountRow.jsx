@@ -58,7 +58,12 @@ function AtomCountRow({ symbol, left, right, maxCount, sideTerms }) {
             total={left}
             className="flex-1 items-end"
           />
-          <AtomSum terms={sideTerms.right} symbol={symbol} total={right} className="flex-1" />
+          <AtomSum
+            terms={sideTerms.right}
+            symbol={symbol}
+            total={right}
+            className="flex-1 items-start"
+          />
         </View>
       )}
     </View>

@@ -40,6 +40,8 @@ function TableCellLabels({
     return (
       <Text
         key={symbol}
+        // The cell has no class name, so it skips NativeWind's wrapper.
+        cssInterop={false}
         role="button"
         aria-label={describeCell(element, isCollected)}
         accessibilityHint={

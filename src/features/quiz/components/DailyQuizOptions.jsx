@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { getQuiz } from '../../../content/catalog';
@@ -17,11 +17,14 @@ function DailyQuizOptions({ dayKey, element }) {
   const answerQuiz = useProgress((state) => state.answerQuiz);
   const choice = useDayRecord(dayKey, (record) => record.quizChoice);
 
-  function chooseOption(optionIndex) {
-    const { quizCorrect } = answerQuiz(dayKey, optionIndex);
-    playOutcomeHaptic(quizCorrect);
-    AccessibilityInfo.announceForAccessibility(describeOutcome(t, element, quizCorrect));
-  }
+  const chooseOption = useCallback(
+    (optionIndex) => {
+      const { quizCorrect } = answerQuiz(dayKey, optionIndex);
+      playOutcomeHaptic(quizCorrect);
+      AccessibilityInfo.announceForAccessibility(describeOutcome(t, element, quizCorrect));
+    },
+    [answerQuiz, dayKey, element, t],
+  );
 
   return <QuizOptions element={element} choice={choice} onChoose={chooseOption} />;
 }

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import OutcomeIcon from '../../../shared/components/OutcomeIcon';
@@ -19,7 +20,7 @@ const APPEARANCES = {
   },
 };
 
-export default function QuizOption({ text, state, isChosen, onPress, testID }) {
+function QuizOption({ index, text, state, isChosen, onChoose }) {
   const { t } = useTranslation();
   const { surface, textTone, tag } = APPEARANCES[state];
 
@@ -29,8 +30,8 @@ export default function QuizOption({ text, state, isChosen, onPress, testID }) {
       aria-label={tag ? `${text}, ${t(tag.labelKey)}` : text}
       aria-selected={isChosen}
       disabled={state !== 'open'}
-      onPress={onPress}
-      testID={testID}
+      onPress={() => onChoose(index)}
+      testID={`quiz-option-${index}`}
       className={clsx(
         'min-h-14 flex-row flex-wrap content-center items-center justify-between gap-x-3 rounded-button border-2 px-4 py-2 active:opacity-70',
         surface,
@@ -50,3 +51,5 @@ export default function QuizOption({ text, state, isChosen, onPress, testID }) {
     </Pressable>
   );
 }
+
+export default memo(QuizOption);

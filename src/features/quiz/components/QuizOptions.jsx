@@ -1,3 +1,4 @@
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getQuiz } from '../../../content/catalog';
@@ -12,18 +13,23 @@ function getOptionState(optionIndex, choice, correctIndex) {
 export default function QuizOptions({ element, choice, onChoose }) {
   const { t } = useTranslation();
   const { correctIndex } = getQuiz(element.atomicNumber);
-  const options = t(`quizzes:${element.symbol}.options`, { returnObjects: true });
+  const options = useMemo(
+    () => t(`quizzes:${element.symbol}.options`, { returnObjects: true }),
+    [t, element],
+  );
+  // The chosen option responds at once; the others follow in a later render.
+  const deferredChoice = useDeferredValue(choice);
 
   return (
     <View className="gap-2.5">
       {options.map((text, index) => (
         <QuizOption
           key={index}
+          index={index}
           text={text}
-          state={getOptionState(index, choice, correctIndex)}
+          state={getOptionState(index, index === choice ? choice : deferredChoice, correctIndex)}
           isChosen={index === choice}
-          onPress={() => onChoose(index)}
-          testID={`quiz-option-${index}`}
+          onChoose={onChoose}
         />
       ))}
     </View>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { listSpecies } from '../../../shared/lib/equation';
 import { CoefficientContext } from '../lib/coefficientContext';
@@ -10,6 +10,8 @@ import SideLabel from './SideLabel';
 /** `onStep(speciesIndex, delta)` must be memoized, so that only the changed stepper renders. */
 export default function EquationEditor({ equation, coefficients, onStep }) {
   const [gridSpeciesIndex, setGridSpeciesIndex] = useState(null);
+  // The stepper responds at once; the equation follows in a later render.
+  const deferredCoefficients = useDeferredValue(coefficients);
   const speciesList = listSpecies(equation);
   const reactantCount = equation.reactants.length;
 
@@ -26,7 +28,7 @@ export default function EquationEditor({ equation, coefficients, onStep }) {
 
   return (
     <View className="gap-2">
-      <EquationPanel equation={equation} coefficients={coefficients} hasGuideButton />
+      <EquationPanel equation={equation} coefficients={deferredCoefficients} hasGuideButton />
       <SideLabel labelKey="reaction.reactants" />
       {steppers.slice(0, reactantCount)}
       <SideLabel labelKey="reaction.products" />

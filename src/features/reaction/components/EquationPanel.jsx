@@ -37,12 +37,7 @@ const EquationHeading = memo(function EquationHeading({ equation, hasGuideButton
   );
 });
 
-export default function EquationPanel({
-  equation,
-  coefficients,
-  hasGuideButton = false,
-  isSolved = false,
-}) {
+function EquationPanel({ equation, coefficients, hasGuideButton = false, isSolved = false }) {
   return (
     <View
       className={clsx(
@@ -55,3 +50,5 @@ export default function EquationPanel({
     </View>
   );
 }
+
+export default memo(EquationPanel);

@@ -14,7 +14,7 @@ export default function MascotMessage({ title, text, ...mascotProps }) {
   );
   const body = text && <Typography className="shrink">{text}</Typography>;
 
-  // On a small screen the text needs the full width, so the mascot stands inside the panel.
+  // On a small screen the text needs the full width, so the mascot is inside the panel.
   if (isShortScreen) {
     return (
       <Panel className="gap-1 px-4 py-3">

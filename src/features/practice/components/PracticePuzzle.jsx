@@ -20,7 +20,7 @@ import ReactionOutcome from '../../reaction/components/ReactionOutcome';
 import { useBackGestureWhenFinished } from '../../reaction/hooks/useBackGestureWhenFinished';
 
 const OUTCOME_TITLE_KEYS = { solved: 'reaction.solved', revealed: 'practice.answer' };
-const MAX_STEPPER_COUNT_ABOVE_FOLD = 4;
+const MAX_STEPPER_COUNT_WITH_VISIBLE_TABLE = 4;
 
 export default function PracticePuzzle({ equation, onNext }) {
   const { t } = useTranslation();
@@ -28,7 +28,8 @@ export default function PracticePuzzle({ equation, onNext }) {
   const countedCoefficients = useDeferredValue(coefficients);
   const [unbalancedCoefficients, setUnbalancedCoefficients] = useState(null);
   const [outcome, setOutcome] = useState(null);
-  const isTableBelowFold = useIsShortScreen() || coefficients.length > MAX_STEPPER_COUNT_ABOVE_FOLD;
+  const isTableOutsideViewport =
+    useIsShortScreen() || coefficients.length > MAX_STEPPER_COUNT_WITH_VISIBLE_TABLE;
   const stepCoefficient = useCallback((speciesIndex, delta) => {
     setCoefficients((current) => addToCoefficient(current, speciesIndex, delta));
   }, []);
@@ -76,7 +77,7 @@ export default function PracticePuzzle({ equation, onNext }) {
               {t('reaction.notBalanced')}
             </Typography>
           )}
-          {isTableBelowFold && (
+          {isTableOutsideViewport && (
             <AtomCountChips equation={equation} coefficients={countedCoefficients} />
           )}
           <ButtonRow>
